@@ -1,0 +1,92 @@
+import { dirname, join } from 'node:path';
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APP_ID = process.env.MIPLAN_APP_ID ?? 'app.miplan.paciente';
+const PAGE = { light: '#EFF6E0', dark: '#011627' };
+const LINKED_PATHS = ['/invitacion', '/entrar'];
+
+const apiUrl = process.env.MIPLAN_API_URL;
+const linkHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
+const notifeeLibs = join(dirname(require.resolve('@notifee/react-native/package.json')), 'android', 'libs');
+
+const config: ExpoConfig = {
+  name: 'Mi Plan',
+  slug: 'miplan',
+  scheme: 'miplan',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: 'es' },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#28502E',
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: LINKED_PATHS.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+          },
+        ]
+      : undefined,
+  },
+  web: { output: 'single', lang: 'es', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-image',
+    'expo-localization',
+    'expo-video',
+    'expo-web-browser',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-build-properties', { android: { extraMavenRepos: [notifeeLibs] } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: PAGE.light,
+        dark: { backgroundColor: PAGE.dark },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Mi Plan usa la cámara para fotografiar tus platos e informes para tu nutricionista.',
+        photosPermission: 'Mi Plan abre tus fotos para que elijas cuáles enviar a tu nutricionista.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-share-intent',
+      {
+        iosActivationRules: {
+          NSExtensionActivationSupportsImageWithMaxCount: 1,
+          NSExtensionActivationSupportsFileWithMaxCount: 1,
+        },
+        androidIntentFilters: ['image/*', 'application/pdf'],
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+  extra: { apiUrl, apiPort: Number(process.env.MIPLAN_API_PORT ?? 4000) },
+};
+
+export default config;

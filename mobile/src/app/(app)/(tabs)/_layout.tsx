@@ -1,0 +1,5 @@
+import { MainTabs } from '@/components/shell/MainTabs';
+
+export default function TabsRoute() {
+  return <MainTabs />;
+}

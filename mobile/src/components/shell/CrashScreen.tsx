@@ -1,0 +1,38 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { i18n } from '@/i18n';
+import { space, themedStyles } from '@/theme';
+
+/** Stands in for a layout that threw, so it relies on none of that layout's providers. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const styles = useStyles();
+  useEffect(() => hideSplash(), []);
+
+  function goHome() {
+    router.replace('/');
+    void retry();
+  }
+
+  return (
+    <ScrollView role="main" style={styles.page} contentContainerStyle={styles.content}>
+      <EmptyState
+        drawing="offline"
+        heading={1}
+        title={i18n.t('crash.title')}
+        text={i18n.t('crash.text')}
+        action={{ label: i18n.t('retry'), onPress: () => void retry() }}
+      >
+        <Button label={i18n.t('goHome')} variant="bare" onPress={goHome} />
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { backgroundColor: colors.page },
+  content: { flexGrow: 1, padding: space.lg },
+}));

@@ -1,0 +1,17 @@
+import { StyleSheet, View } from 'react-native';
+import { corner, useTheme } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { TINTS, type Tint } from './tints';
+
+export function IconDisc({ icon, tint = 'sage' }: { icon: IconName; tint?: Tint }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.disc, { backgroundColor: colors[TINTS[tint].fill] }]}>
+      <Icon name={icon} tone={TINTS[tint].ink} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { width: 40, height: 40, borderRadius: corner.round, alignItems: 'center', justifyContent: 'center' },
+});

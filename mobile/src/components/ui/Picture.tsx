@@ -1,0 +1,61 @@
+import { Image, type ImageSource } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { corner, themedStyles } from '@/theme';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  source: string | ImageSource | null | undefined;
+  /** Null where the text beside it already says what it shows. */
+  label: string | null;
+  /** The side of a square thumbnail. Without it the picture is as wide as its parent. */
+  size?: number;
+  height?: number;
+  fit?: 'cover' | 'contain';
+  /** Shown when there is no picture or it cannot be loaded. */
+  fallbackIcon?: IconName;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Picture({
+  source,
+  label,
+  size,
+  height = 200,
+  fit = 'cover',
+  fallbackIcon = 'restaurant-outline',
+  style,
+}: Props) {
+  const styles = useStyles();
+  const [failedUri, setFailedUri] = useState<string>();
+  const uri = typeof source === 'string' ? source : source?.uri;
+  const shape = size ? { width: size, height: size } : { height, borderRadius: corner.card };
+  return (
+    <View aria-hidden={label === null} style={[styles.frame, shape, style]}>
+      {uri && uri !== failedUri ? (
+        <Image
+          source={source}
+          accessible={label !== null}
+          accessibilityLabel={label ?? ''}
+          contentFit={fit}
+          cachePolicy="memory-disk"
+          recyclingKey={uri}
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name={fallbackIcon} size={size ? size * 0.45 : 44} tone="fieldOutline" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: corner.control,
+    backgroundColor: colors.sage,
+  },
+}));

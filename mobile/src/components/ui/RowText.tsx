@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import type { ColorRole } from '@/theme';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  hint?: string;
+  tone?: ColorRole;
+  struck?: boolean;
+}
+
+/** The title over a hint that fills the middle of a row. */
+export function RowText({ label, hint, tone, struck }: Props) {
+  return (
+    <View style={styles.words}>
+      <Text variant="strong" tone={struck ? 'muted' : tone} style={struck && styles.struck}>
+        {label}
+      </Text>
+      {!!hint && (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 }, struck: { textDecorationLine: 'line-through' } });

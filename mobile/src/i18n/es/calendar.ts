@@ -1,0 +1,9 @@
+/** In the order of `Date.getDay`. */
+export const WEEKDAYS = ['domingo', 'lunes', 'martes', 'miércoles', 'jueves', 'viernes', 'sábado'];
+
+export const MONTHS = 'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre'.split(
+  ' ',
+);
+
+/** By distance from today. */
+export const NEAR_DAYS: Record<number, string> = { [-1]: 'ayer', 0: 'hoy', 1: 'mañana' };

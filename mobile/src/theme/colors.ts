@@ -1,0 +1,66 @@
+const light = {
+  page: '#EFF6E0',
+  card: '#F7FAEF',
+  inset: '#E9F0DA',
+  outline: '#DCE3D1',
+  controlOutline: '#BFCBB2',
+  fieldOutline: '#7D8A73',
+  ink: '#1C2A1E',
+  muted: '#566655',
+  spruce: '#28502E',
+  olive: '#47682C',
+  /** Text and icons on a spruce, olive, red or ink fill. */
+  onFill: '#F7FAEF',
+  onInkAction: '#C5DDAF',
+  sage: '#DCE7D2',
+  water: '#0284C7',
+  waterText: '#0369A1',
+  waterSoft: '#DCEEF5',
+  amber: '#B08D57',
+  amberText: '#7A5C2B',
+  amberSoft: '#F2E8D0',
+  /** System errors only: food, body and mood are never red. */
+  red: '#A83E37',
+  redSoft: '#F8E5DF',
+  scrim: 'rgba(1, 22, 39, 0.5)',
+  heroFrom: '#28502E',
+  heroTo: '#152A18',
+  heroText: '#FFFFFF',
+  heroCaption: '#EFF6E0',
+  heroProgress: '#C5DDAF',
+  heroWater: '#7DD3FC',
+  heroInset: 'rgba(255, 255, 255, 0.12)',
+  heroTrack: 'rgba(255, 255, 255, 0.2)',
+};
+
+export type Palette = typeof light;
+export type ColorRole = keyof Palette;
+
+const dark: Palette = {
+  ...light,
+  page: '#011627',
+  card: '#0F1B17',
+  inset: '#152520',
+  outline: '#22322C',
+  controlOutline: '#384B42',
+  fieldOutline: '#66786F',
+  ink: '#EFF6E0',
+  muted: '#9BB09C',
+  spruce: '#AEC3B0',
+  olive: '#8FAE7A',
+  onFill: '#011627',
+  onInkAction: '#28502E',
+  sage: '#25352A',
+  water: '#38BDF8',
+  waterText: '#38BDF8',
+  waterSoft: '#0A2C40',
+  amber: '#C9A876',
+  amberText: '#C9A876',
+  amberSoft: '#2E2A1D',
+  red: '#E08079',
+  redSoft: '#33201F',
+  scrim: 'rgba(0, 0, 0, 0.66)',
+  heroTo: '#011A0F',
+};
+
+export const palettes = { light, dark };

@@ -1,0 +1,41 @@
+import { AccessibilityInfo, Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
+import { palettes, type Palette } from './colors';
+
+export type { ColorRole, Palette } from './colors';
+export * from './measures';
+
+type Scheme = keyof typeof palettes;
+
+export interface Theme {
+  scheme: Scheme;
+  colors: Palette;
+}
+
+const THEMES: Record<Scheme, Theme> = {
+  light: { scheme: 'light', colors: palettes.light },
+  dark: { scheme: 'dark', colors: palettes.dark },
+};
+
+const systemTheme = () => THEMES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
+
+// One subscription to each system setting serves every component.
+const useSystemLook = create(() => ({ theme: systemTheme(), calm: false }));
+const setCalm = (calm: boolean) => useSystemLook.setState({ calm });
+Appearance.addChangeListener(() => useSystemLook.setState({ theme: systemTheme() }));
+AccessibilityInfo.addEventListener('reduceMotionChanged', setCalm);
+void AccessibilityInfo.isReduceMotionEnabled().then(setCalm);
+
+export const useTheme = (): Theme => useSystemLook((look) => look.theme);
+
+/** Whether the system asks for reduced motion. */
+export const useCalmMotion = (): boolean => useSystemLook((look) => look.calm);
+
+/** Makes a hook that returns the styles for the current scheme, built once for each. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Palette) => Styles) {
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetFor = ({ scheme, colors }: Theme) => (sheets[scheme] ??= StyleSheet.create(build(colors)));
+  return function useStyles(): Styles {
+    return sheetFor(useTheme());
+  };
+}

@@ -80,7 +80,7 @@ export const grape = (spot: Spot): Art =>
 
 export function melonSlice(spot: Spot): Art {
   const back = 'M-215,-30C-130,96 130,96 215,-30';
-  const slice = `${back}C110,-2 80,-24 0,-22C-80,-24 -110,-2 -215,-30Z`;
+  const slice = `${back}C120,-30 80,-42 0,-36C-80,-42 -120,-30 -215,-30Z`;
   const flesh = fill(slice, downward('#fbeab0', '#f1f2b8 0.45', '#c5e08a'));
   return solid(spot, { ...CUT, round: 5, lift: 9 }, flesh, [
     within(slice, blurred(5, line(back, '#9cca5c', 40)), line(back, '#35622a', 17)),

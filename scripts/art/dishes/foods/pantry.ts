@@ -1,7 +1,7 @@
 import { blob, CENTRE, lens, oval, scatter, spiral, type Spot } from '../kit/geometry';
 import { blurred, patches, solid } from '../kit/light';
 import { between, jitter, oneOf, times } from '../kit/random';
-import { around, at, dot, downward, fill, line, radial, specks, within, type Art } from '../kit/svg';
+import { around, at, dot, downward, fill, group, line, radial, specks, within, type Art } from '../kit/svg';
 
 const CRUMBS = { white: ['#f9e8be', '#edc680'], wholemeal: ['#dcb67e', '#c4904e'] } as const;
 
@@ -81,7 +81,10 @@ function grains(spot: Spot, rx: number, ry: number, count: number, draw: () => A
 
 export const rice = (spot: Spot, rx: number, ry: number, colours = ['#fffdf6', '#fbf5e6', '#fffffc']): Art => [
   solid(spot, { round: 22, lift: 6, gloss: 0 }, fill(blob(rx, ry, 0.02), colours[1]!)),
-  grains(spot, rx, ry, (rx * ry) / 55, () => fill(oval(11, 4.6), oneOf(colours))),
+  group(
+    'opacity="0.6"',
+    grains(spot, rx, ry, (rx * ry) / 48, () => fill(oval(10, 5.2), oneOf(colours))),
+  ),
 ];
 
 export const lentils = (radius: number): Art =>

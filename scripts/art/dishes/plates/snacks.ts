@@ -16,11 +16,11 @@ import { almond, cream, drizzle, dusting, honey, pistachio, walnut } from '../fo
 import { carrotStick, chickpea, cucumberStick, dice } from '../foods/vegetables';
 import { arc, CENTRE, row, scatter, spiral, type Spot } from '../kit/geometry';
 import { raised } from '../kit/light';
+import { jitter } from '../kit/random';
 import { at, line, type Art } from '../kit/svg';
 import { board, bowl, fork, GLAZES, linen, plate, ramekin, spoon, stone, wood } from '../kit/table';
 
-const wrappedMelon = (spot: Spot): Art =>
-  at(spot, melonSlice(CENTRE), hamSlice([-26, 20, 78, 0.78]), hamSlice([26, 20, 100, 0.78]));
+const wrappedMelon = (spot: Spot): Art => at(spot, melonSlice(CENTRE), hamSlice([jitter(60), 18, 62, 0.66]));
 
 export const SNACK_PICTURES: Record<string, () => Art> = {
   'manzana-cacahuete': () => [

@@ -47,7 +47,7 @@ describe('picking a patient', () => {
   });
   const links = [
     link('aaaa1111', 'María López', 'maria@example.com', 'ABCD2345'),
-    link('aaaa2222', 'Ana María Ruiz', 'ana@example.com', 'EFGH2345'),
+    link('aaaa2222', 'Ana María (Ruiz)', 'ana@example.com', 'EFGH2345'),
     link('bbbb1111', null, 'ana@example.com', 'JKMN2345', 'ended'),
     link('cccc1111', 'maria@example.com luis@example.com ABCD2345', 'other@example.com', 'PQRS2345'),
   ];

@@ -21,7 +21,12 @@ export const patientRow = (link: CareLinkSummary) => [
 ];
 
 const folded = (text: string | null) =>
-  (text ?? '').normalize('NFD').replace(/\p{M}/gu, '').toLowerCase().replace(/\s+/g, ' ').trim();
+  (text ?? '')
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .replace(/[\s(),]+/g, ' ')
+    .trim();
 
 const SHORTEST_ID = 4;
 

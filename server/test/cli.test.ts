@@ -155,9 +155,19 @@ describe('publishing', () => {
     const plan = samplePlan({ from: today, days: 1 });
     plan.recipes[1].photoUrl = 'missing.jpg';
     plan.meals[0].kcal = '350 kcal';
+    plan.meals[1].date = '07/01/2030';
     plan.meals[2].recipe = 'paella';
+    delete plan.meals[3].portionText;
     const printed = await failure(['plan', 'publish', 'anyone', saved('faults.json', plan)]);
-    expect(printed.match(/^ {2}\S+(?=:)/gm)).toEqual(['  meals[0].kcal', '  meals[2].recipe', '  recipes[1].photoUrl']);
+    expect(printed.match(/(?<=^ {2})\S+(?=:)/gm)).toEqual([
+      'meals[0].kcal',
+      'meals[1].date',
+      'meals[3].portionText',
+      'meals[2].recipe',
+      'recipes[1].photoUrl',
+    ]);
+    expect(printed).toContain('meals[1].date: must be a real date, as YYYY-MM-DD');
+    expect(printed).toContain('meals[3].portionText: Invalid input: expected string');
   });
 
   test.each([

@@ -1,10 +1,13 @@
 import { LIMITS } from '@miplan/domain/limits';
 import { readPlanFile, readRoutineFile } from '@miplan/domain/planFile';
 import { dirname, resolve } from 'node:path';
+import * as z from 'zod/mini';
 import { Refusal, type Api } from './api';
 import { checkFile, readJsonFile } from './jsonFile';
 import { Problem } from './problem';
 import { indented, warn } from './terminal';
+
+z.config(z.locales.en());
 
 const KINDS = {
   plan: { read: readPlanFile, list: 'recipes', field: 'photoUrl' },
@@ -46,7 +49,10 @@ export async function readPrescription(kind: PrescriptionKind, file: string) {
   const input = await readJsonFile(file);
   const media = localMedia(kind, input, file);
   const reading = KINDS[kind].read(input, () => true);
-  const faults = 'faults' in reading ? reading.faults : [];
+  // A place's first fault is its cause; any others follow from it.
+  const faults = ('faults' in reading ? reading.faults : []).filter(
+    ({ place }, index, all) => place !== all[index - 1]?.place,
+  );
   for (const { place, path } of media) {
     await checkFile(path, LIMITS.videoBytes).catch(({ message }: Problem) => faults.push({ place, message }));
   }

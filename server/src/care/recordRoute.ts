@@ -1,0 +1,80 @@
+import { dayAdherence, weeklyAdherence } from '@miplan/domain/adherence';
+import { listDays, type Day } from '@miplan/domain/days';
+import { resolveMeals, type DayMeal, type TitleOf } from '@miplan/domain/meals';
+import { recordReply, type DishSwaps, type RecordedMeal } from '@miplan/domain/proReplies';
+import type { Stamp } from '@miplan/domain/records';
+import { drunkMl, waterGoalOn } from '@miplan/domain/water';
+import { readReports } from '../files/reportRoutes';
+import { openTo } from '../http/access';
+import { idParams, rangeQuery, readRange, todayOf, type Api } from '../http/api';
+import { readMeals, readMealStates, readPlan, recipesOf, titlesOf } from '../plans/planQueries';
+import type { Services } from '../services';
+import { readCheckIns, readMetricEntries } from '../tracking/trackingRoutes';
+import { readWater } from '../tracking/waterRoutes';
+
+const withoutStamp = <Row extends { stamp: Stamp }>({ stamp: _stamp, ...row }: Row) => row;
+
+function byDate<Row extends { date: Day }>(rows: Row[]): (date: Day) => Row[] {
+  const groups = new Map<Day, Row[]>();
+  for (const row of rows) groups.set(row.date, [...(groups.get(row.date) ?? []), row]);
+  return (date) => groups.get(date) ?? [];
+}
+
+function recordedMeal({ id, prescribed, status, chosen, log }: DayMeal, titleOf: TitleOf): RecordedMeal {
+  const { slot, recipeId, portionText, kcal, time } = prescribed;
+  return { id, slot, status, planned: { title: titleOf(recipeId), portionText, kcal, time }, chosen, log };
+}
+
+function swapsOf(meals: DayMeal[]): DishSwaps[] {
+  const dishes = new Map<string, DishSwaps>();
+  for (const { chosen, status } of meals) {
+    const title = chosen.plannedTitle;
+    const dish = dishes.get(title) ?? { title, planned: 0, swapped: 0, swappedFor: [] };
+    dishes.set(title, dish);
+    dish.planned += 1;
+    if (chosen.alternativeId === null || status === 'skipped') continue;
+    dish.swapped += 1;
+    const swap = dish.swappedFor.find((other) => other.title === chosen.title);
+    if (swap) swap.times += 1;
+    else dish.swappedFor.push({ title: chosen.title, times: 1 });
+    dish.swappedFor.sort((a, b) => b.times - a.times);
+  }
+  return [...dishes.values()].sort((a, b) => b.swapped - a.swapped);
+}
+
+export function recordRoute(api: Api, { database: { db }, now }: Services): void {
+  const schema = {
+    summary: 'All that the patient logged, day by day, beside what was planned',
+    params: idParams,
+    querystring: rangeQuery,
+    response: { 200: recordReply },
+  };
+  api.get('/pro/care-links/:id/record', { config: openTo('linkOwner'), schema }, async ({ ownedLink, query }) => {
+    const { id } = ownedLink;
+    const today = todayOf(ownedLink, now());
+    const range = readRange(query, today);
+    const [[plan], prescribed, states, water, checkIns, metrics, reports] = await Promise.all([
+      readPlan(db, id),
+      readMeals(db, id, range),
+      readMealStates(db, id, range),
+      readWater(db, id, range),
+      readCheckIns(db, id, range),
+      readMetricEntries(db, id, range),
+      readReports(db, id),
+    ]);
+    const titleOf = titlesOf(await recipesOf(db, id, prescribed));
+    const stateById = new Map(states.map((state) => [state.mealId, state]));
+    const meals = resolveMeals(prescribed, (mealId) => stateById.get(mealId), titleOf);
+    const [mealsOn, waterOn, checkInsOn] = [byDate(meals), byDate(water), byDate(checkIns.map(withoutStamp))];
+    const days = listDays(range).map((date) => ({
+      date,
+      adherence: dayAdherence(mealsOn(date)),
+      waterMl: drunkMl(waterOn(date)),
+      waterGoalMl: waterGoalOn(plan, date),
+      checkIn: checkInsOn(date)[0] ?? null,
+      meals: mealsOn(date).map((meal) => recordedMeal(meal, titleOf)),
+    }));
+    const weeks = weeklyAdherence(days, today);
+    return { today, days, weeks, swaps: swapsOf(meals), metrics: metrics.map(withoutStamp), reports };
+  });
+}

@@ -1,0 +1,66 @@
+import { stat } from 'node:fs/promises';
+import { LIMITS } from '@miplan/domain/limits';
+import { Refusal } from '../http/refusals';
+import type { ReadyFile } from './store';
+
+interface FileRules {
+  /** What is accepted beside pictures, and stored byte for byte. */
+  verbatim: string[];
+  edgePx: number;
+  quality: number;
+}
+
+const photo = { edgePx: LIMITS.photoEdgePx, quality: LIMITS.photoQuality * 100 };
+
+const RULES = {
+  meal: { ...photo, verbatim: [] },
+  chat: { ...photo, verbatim: [] },
+  report: { edgePx: LIMITS.reportEdgePx, quality: 88, verbatim: ['pdf'] },
+  media: { ...photo, verbatim: ['mp4', 'm4v', 'mov', 'webm'] },
+} satisfies Record<string, FileRules>;
+
+const PICTURES = ['jpg', 'png', 'webp'];
+
+// Decoding a large picture takes hundreds of megabytes, so they go one at a time.
+let lastPicture: Promise<unknown> = Promise.resolve();
+
+/** Returns the path of an upright copy with no metadata, in the same format. */
+async function cleanPicture(path: string, { edgePx, quality }: FileRules): Promise<string> {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  const cleanPath = `${path}.clean`;
+  try {
+    await sharp(path, { limitInputPixels: LIMITS.picturePixels, failOn: 'error', autoOrient: true })
+      .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality, force: false })
+      .webp({ quality, force: false })
+      .toFile(cleanPath);
+    return cleanPath;
+  } catch (error) {
+    const { message } = error as Error;
+    if (/no space left/i.test(message)) throw new Refusal('disk_full', "The server's disk is full; nothing was saved");
+    if (/pixel limit/i.test(message)) {
+      throw new Refusal('too_large', `The picture has more than ${LIMITS.picturePixels / 1e6} megapixels`);
+    }
+    throw new Refusal('unsupported_file', 'The picture is damaged or incomplete');
+  }
+}
+
+/** Judges a file by its content, whatever its name or declared type. */
+export async function checkFile(path: string, use: keyof typeof RULES): Promise<ReadyFile> {
+  const rules: FileRules = RULES[use];
+  const { fileTypeFromFile } = await import('file-type');
+  const type = await fileTypeFromFile(path).catch(() => undefined);
+  const accepted = [...PICTURES, ...rules.verbatim];
+  if (!type || !accepted.includes(type.ext)) {
+    const found = type?.ext.toUpperCase() ?? 'of an unknown type';
+    throw new Refusal('unsupported_file', `The file is ${found}; send one of ${accepted.join(', ').toUpperCase()}`);
+  }
+  let readyPath = path;
+  if (PICTURES.includes(type.ext)) {
+    const cleaning = lastPicture.then(() => cleanPicture(path, rules));
+    lastPicture = cleaning.catch(() => {});
+    readyPath = await cleaning;
+  }
+  return { path: readyPath, mime: type.mime, extension: type.ext, sizeBytes: (await stat(readyPath)).size };
+}

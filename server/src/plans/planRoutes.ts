@@ -1,0 +1,126 @@
+import { listDays } from '@miplan/domain/days';
+import { LIMITS } from '@miplan/domain/limits';
+import { resolveMeals, type DayMeal } from '@miplan/domain/meals';
+import { planFile, readPlanFile } from '@miplan/domain/planFile';
+import { publishReply } from '@miplan/domain/proReplies';
+import { alternativeRecord, logRecord, mealRecord, planRecord, recipeRecord } from '@miplan/domain/records';
+import { waterGoalOn } from '@miplan/domain/water';
+import * as z from 'zod/mini';
+import { openMediaLibrary } from '../files/mediaRoutes';
+import { openTo } from '../http/access';
+import { idParams, rangeQuery, readId, readRange, todayOf, type Api } from '../http/api';
+import { faultRefusal, notFound } from '../http/refusals';
+import { digestOf } from '../secrets';
+import type { Services } from '../services';
+import { takeTurn } from '../sync/turns';
+import { readMeals, readMealStates, readPlan, readRecipes, recipesOf, titlesOf } from './planQueries';
+import { publishPlan } from './publishing';
+
+const id = z.string();
+
+const plannedMeal = z.extend(z.omit(mealRecord, { removed: true }), {
+  planId: id,
+  chosenAlternativeId: z.nullable(id),
+  alternatives: z.array(z.extend(alternativeRecord, { plannedMealId: id })),
+  log: z.nullable(z.extend(logRecord, { id, plannedMealId: id, patientId: id })),
+});
+
+const planReply = z.object({
+  plan: z.nullable(z.extend(planRecord, { patientId: id })),
+  meals: z.array(plannedMeal),
+  recipes: z.array(recipeRecord),
+  waterGoals: z.record(z.string(), z.number()),
+});
+
+function plannedMealOf(
+  { prescribed, chosen, log }: DayMeal,
+  planId: string,
+  patientId: string,
+): z.infer<typeof plannedMeal> {
+  const { removed: _removed, ...meal } = prescribed;
+  const plannedMealId = meal.id;
+  return {
+    ...meal,
+    planId,
+    chosenAlternativeId: chosen.alternativeId,
+    alternatives: meal.alternatives.map((alternative) => ({ ...alternative, plannedMealId })),
+    log: log && { ...log, id: log.clientId, plannedMealId, patientId },
+  };
+}
+
+/** For a route that checks its own body, to name faults of every kind together. Its schema only describes it. */
+export const readsOwnBody = { bodyLimit: LIMITS.planBytes, validatorCompiler: () => () => true };
+
+export function planRoutes(api: Api, services: Services): void {
+  const { database, now } = services;
+  const { db } = database;
+
+  api.get(
+    '/plan',
+    {
+      schema: {
+        summary: 'The plan, with the meals of a range',
+        querystring: rangeQuery,
+        response: { 200: planReply, 304: z.undefined() },
+      },
+    },
+    async ({ patient, query, headers }, reply) => {
+      const { id: careLinkId, patientId } = patient.careLink;
+      const range = readRange(query, todayOf(patient, now()));
+      const [[plan], states] = await Promise.all([readPlan(db, careLinkId), readMealStates(db, careLinkId, range)]);
+      const revs = [plan?.rev, Math.max(...states.map(({ rev }) => rev))];
+      const tag = `"${digestOf(JSON.stringify([patient.source, range, revs])).slice(0, 32)}"`;
+      reply.header('etag', `W/${tag}`);
+      if (headers['if-none-match']?.includes(tag)) return reply.code(304).send(undefined);
+      if (!plan) return { plan: null, meals: [], recipes: [], waterGoals: {} };
+
+      const prescribed = (await readMeals(db, careLinkId, range)).filter(({ removed }) => !removed);
+      const recipes = await recipesOf(
+        db,
+        careLinkId,
+        prescribed,
+        states.flatMap(({ log }) => log?.recipeId ?? []),
+      );
+      const stateById = new Map(states.map((state) => [state.mealId, state]));
+      const meals = resolveMeals(prescribed, (mealId) => stateById.get(mealId), titlesOf(recipes));
+      return {
+        plan: { ...plan, patientId },
+        meals: meals.map((meal) => plannedMealOf(meal, plan.id, patientId)),
+        recipes,
+        waterGoals: Object.fromEntries(listDays(range).map((day) => [day, waterGoalOn(plan, day)])),
+      };
+    },
+  );
+
+  api.get(
+    '/recipes/:id',
+    { schema: { summary: 'One recipe', params: idParams, response: { 200: z.object({ recipe: recipeRecord }) } } },
+    async ({ patient, params }) => {
+      const [recipe] = await readRecipes(db, patient.careLink.id, { ids: [readId(params.id)] });
+      if (!recipe) throw notFound('recipe');
+      return { recipe };
+    },
+  );
+
+  api.put(
+    '/pro/care-links/:id/plan',
+    {
+      ...readsOwnBody,
+      config: openTo('linkOwner'),
+      schema: {
+        summary: 'Replace the plan from its startDate onward',
+        params: idParams,
+        body: planFile,
+        response: { 200: publishReply },
+      },
+    },
+    async ({ ownedLink, body }) => {
+      const library = await openMediaLibrary(services, ownedLink);
+      const reading = readPlanFile(body, library.has);
+      if ('faults' in reading) throw faultRefusal('invalid_plan', reading.faults);
+      return takeTurn(services, ownedLink.id, (turn) =>
+        publishPlan(turn, reading.content, library, todayOf(ownedLink, now()), now()),
+      );
+    },
+  );
+}

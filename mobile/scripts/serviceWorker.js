@@ -1,4 +1,4 @@
-/* global BUILD, FILES, caches -- buildWeb.mjs puts BUILD and FILES above this line */
+/* global BUILD, FILES -- buildWeb.mjs puts BUILD and FILES above this line */
 const CACHE = `miplan-shell-${BUILD}`;
 const PAGE_WAIT_MS = 1500;
 

@@ -14,7 +14,7 @@ export const sentenceCase = (text: string): string => text.charAt(0).toUpperCase
 export const weekdayName = (day: Day): string => WEEKDAYS[noonOf(day).getDay()] ?? '';
 
 /** mié */
-export const weekdayShort = (day: Day): string => weekdayName(day).slice(0, 3);
+export const weekdayAbbreviation = (day: Day): string => weekdayName(day).slice(0, 3);
 
 export const dayNumber = (day: Day): number => Number(day.slice(8, 10));
 

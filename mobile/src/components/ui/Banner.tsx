@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { announceShown } from '@/device/announce';
 import { corner, space, useTheme } from '@/theme';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { IconButton } from './IconButton';
 import { Tappable, type Action } from './Tappable';
 import { Text } from './Text';
 import { TINTS } from './tints';
 
 interface Props {
-  icon: IconName;
+  icon: Glyph;
   text: string;
   detail?: string;
   /** An error is read out when it appears. */

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { corner, space, TOUCH_TARGET, useTheme, type ColorRole } from '@/theme';
 import { CONTROL_TONES, useControlFills, type ControlVariant } from './controlLooks';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { Tappable, type Action } from './Tappable';
 import { Text } from './Text';
 
@@ -10,7 +10,7 @@ interface Props extends Action {
   spokenLabel?: string;
   variant?: ControlVariant;
   tone?: ColorRole;
-  icon?: IconName;
+  icon?: Glyph;
   /** Shows a spinner and ignores presses, keeping the focus. */
   busy?: boolean;
   disabled?: boolean;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { corner, space, TOUCH_TARGET, useTheme } from '@/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { TINTS, type Tint } from './tints';
@@ -8,7 +8,7 @@ import { TINTS, type Tint } from './tints';
 interface Props {
   label: string;
   spokenLabel?: string;
-  icon?: IconName;
+  icon?: Glyph;
   tint?: Tint;
   /** Makes it a button: a full-size target around the small pill. */
   onPress?: () => void;

@@ -2,10 +2,10 @@ import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/gl
 import { StyleSheet, Text } from 'react-native';
 import { useTheme, type ColorRole } from '@/theme';
 
-export type IconName = keyof typeof glyphs;
+export type Glyph = keyof typeof glyphs;
 
 interface Props {
-  name: IconName;
+  name: Glyph;
   size?: number;
   tone?: ColorRole;
 }

@@ -2,11 +2,11 @@ import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { corner, TOUCH_TARGET, type ColorRole } from '@/theme';
 import { CONTROL_TONES, useControlFills, type ControlVariant } from './controlLooks';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { Tappable } from './Tappable';
 
 interface Props extends ComponentProps<typeof Tappable> {
-  icon: IconName;
+  icon: Glyph;
   variant?: ControlVariant;
   tone?: ColorRole;
 }

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { corner, useTheme } from '@/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { TINTS, type Tint } from './tints';
 
-export function IconDisc({ icon, tint = 'sage' }: { icon: IconName; tint?: Tint }) {
+export function IconDisc({ icon, tint = 'sage' }: { icon: Glyph; tint?: Tint }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.disc, { backgroundColor: colors[TINTS[tint].fill] }]}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { announceShown } from '@/device/announce';
 import { corner, faces, space, themedStyles, useTheme } from '@/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -19,7 +19,7 @@ interface Props extends Omit<TextInputProps, 'maxLength' | 'secureTextEntry'> {
   /** Counted once the text is near it. Text is never cut: the form refuses to save. */
   limit?: number;
   password?: boolean;
-  icon?: IconName;
+  icon?: Glyph;
   /** A unit, such as kg. */
   suffix?: string;
   ref?: Ref<TextInput>;

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { IconDisc } from './IconDisc';
 import { RowText } from './RowText';
 import { useSurfaces } from './surfaces';
 import { Tappable, type Action } from './Tappable';
 
 interface Props extends Action {
-  icon: IconName;
+  icon: Glyph;
   hint?: string;
   danger?: boolean;
   /** Replaces the chevron. It must not be a control. */

@@ -2,7 +2,7 @@ import { Image, type ImageSource } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { corner, themedStyles } from '@/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 
 interface Props {
   source: string | ImageSource | null | undefined;
@@ -13,7 +13,7 @@ interface Props {
   height?: number;
   fit?: 'cover' | 'contain';
   /** Shown when there is no picture or it cannot be loaded. */
-  fallbackIcon?: IconName;
+  fallbackIcon?: Glyph;
   style?: StyleProp<ViewStyle>;
 }
 

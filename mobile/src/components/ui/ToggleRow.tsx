@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { corner, themedStyles } from '@/theme';
-import type { IconName } from './Icon';
+import type { Glyph } from './Icon';
 import { IconDisc } from './IconDisc';
 import { RowText } from './RowText';
 import { useSurfaces } from './surfaces';
@@ -9,7 +9,7 @@ import { Tappable } from './Tappable';
 interface Props {
   label: string;
   hint?: string;
-  icon?: IconName;
+  icon?: Glyph;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;

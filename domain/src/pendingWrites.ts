@@ -149,6 +149,8 @@ export const fileOf = (pending: PendingWrite): string | null => rulesOf(pending)
 export const targetRevOf = (tables: Tables, pending: PendingWrite): number | undefined =>
   rulesOf(pending).target?.(tables, pending)?.rev;
 
-/** What the screens show: the records as they will be once the write arrives. Applying it twice changes nothing. */
-export const withPending = (tables: Tables, pending: PendingWrite): Tables =>
-  withChanges(tables, rulesOf(pending).apply(tables, pending));
+/** What the screens show: the records as they will be once the writes arrive. Applying one twice changes nothing. */
+export function withPending(tables: Tables, queue: readonly PendingWrite[]): Tables {
+  const scratch = new Set<ReadonlyMap<string, unknown>>();
+  return queue.reduce((next, pending) => withChanges(next, rulesOf(pending).apply(next, pending), scratch), tables);
+}

@@ -43,21 +43,27 @@ export function rowsAt<Name extends Collection>(tables: Tables, name: Name, buck
   return [...(tables[name].get(bucket)?.values() ?? [])];
 }
 
-function withRows<Name extends Collection>(tables: Tables, name: Name, rows: RowOf<Name>[]): Tables {
-  const table = new Map(tables[name]);
-  const copies = new Map<string, Map<string, RowOf<Name>>>();
+/** Maps made during one update, which no reader has seen yet and which can therefore be filled in place. */
+type Scratch = Set<ReadonlyMap<string, unknown>>;
+
+function writable<Value>(map: ReadonlyMap<string, Value> | undefined, scratch: Scratch): Map<string, Value> {
+  const copy = map && scratch.has(map) ? (map as Map<string, Value>) : new Map(map);
+  scratch.add(copy);
+  return copy;
+}
+
+function withRows<Name extends Collection>(tables: Tables, name: Name, rows: RowOf<Name>[], scratch: Scratch): Tables {
+  const table = writable<Bucket<Name>>(tables[name], scratch);
   for (const row of rows) {
     const [bucket, key] = placeOf(name, row);
-    const copy = copies.get(bucket) ?? new Map(table.get(bucket));
-    copies.set(bucket, copy.set(key, row));
-    table.set(bucket, copy);
+    table.set(bucket, writable(table.get(bucket), scratch).set(key, row));
   }
   return { ...tables, [name]: table };
 }
 
-export function withChanges(tables: Tables, changes: Changes): Tables {
+export function withChanges(tables: Tables, changes: Changes, scratch: Scratch = new Set()): Tables {
   return COLLECTIONS.reduce(
-    (next, name) => (changes[name]?.length ? withRows(next, name, changes[name]) : next),
+    (next, name) => (changes[name]?.length ? withRows(next, name, changes[name], scratch) : next),
     tables,
   );
 }

@@ -1,12 +1,20 @@
 import { Stack } from 'expo-router';
 import { AppFrame } from '@/components/shell/AppFrame';
+import { useLaunch } from '@/hooks/useLaunch';
+import { useAccess } from '@/hooks/useSession';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 export default function RootLayout() {
+  const ready = useLaunch();
+  const access = useAccess();
   return (
-    <AppFrame>
-      <Stack screenOptions={{ headerShown: false }} />
+    <AppFrame ready={ready}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={access === 'linked'}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+      </Stack>
     </AppFrame>
   );
 }

@@ -1,0 +1,3 @@
+export function ChatKeeper() {
+  return null;
+}

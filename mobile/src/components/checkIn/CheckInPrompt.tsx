@@ -1,0 +1,3 @@
+export function CheckInPrompt() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SharedFileCatcher() {
+  return null;
+}

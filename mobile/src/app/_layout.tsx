@@ -14,6 +14,13 @@ export default function RootLayout() {
         <Stack.Protected guard={access === 'linked'}>
           <Stack.Screen name="(app)" />
         </Stack.Protected>
+        <Stack.Protected guard={access === 'waiting'}>
+          <Stack.Screen name="esperando" />
+        </Stack.Protected>
+        <Stack.Protected guard={access === 'signedOut'}>
+          <Stack.Screen name="bienvenida" />
+          <Stack.Screen name="entrar" />
+        </Stack.Protected>
       </Stack>
     </AppFrame>
   );

@@ -11,3 +11,10 @@ export const useAccess = (): 'signedOut' | 'waiting' | 'linked' =>
     if (!session) return 'signedOut';
     return session.careLink ? 'linked' : 'waiting';
   });
+
+const HOMES = { signedOut: '/bienvenida', waiting: '/esperando', linked: '/' } as const;
+
+/** The first screen that this person may see. */
+export const useHome = () => HOMES[useAccess()];
+
+export const useSessionEnd = () => useStore(sessionStore, ({ endedBy }) => endedBy);

@@ -1,0 +1,63 @@
+import type { Day } from './days';
+import { byMealTime, isEaten, listOptions, resolveMeal, totalKcal, type DayMeal } from './meals';
+import type { MealOption } from './records';
+import { titlesIn, type Tables } from './tables';
+
+/** A longer list of options gets a search field. */
+export const OPTIONS_WITHOUT_SEARCH = 6;
+
+/** One meal, as it was before, and the option that it changes to. */
+export interface Swap {
+  meal: DayMeal;
+  option: MealOption;
+}
+
+/** The original that was eaten is not the original that a revision has put in its place. */
+export function isChosen({ chosen }: DayMeal, option: MealOption): boolean {
+  return (['alternativeId', 'recipeId', 'portionText', 'kcal'] as const).every((part) => chosen[part] === option[part]);
+}
+
+export function dayKcalWith(dayMeals: readonly DayMeal[], { meal, option }: Swap): number {
+  return totalKcal(dayMeals) - meal.chosen.kcal + option.kcal;
+}
+
+/** The option that repeats `swap` on another meal with the same original. */
+function repeatedOption({ meal, option }: Swap, other: DayMeal, options: MealOption[]): MealOption | undefined {
+  const [original, ...alternatives] = options;
+  const otherSwappedFor = other.chosen.alternativeId && other.chosen.recipeId;
+  if (option.alternativeId === null) return otherSwappedFor === meal.chosen.recipeId ? original : undefined;
+  const sameRecipe = alternatives.filter(({ recipeId }) => recipeId === option.recipeId);
+  const match = sameRecipe.find(({ portionText }) => portionText === option.portionText) ?? sameRecipe[0];
+  return match && !isChosen(other, match) ? match : undefined;
+}
+
+/**
+ * The same swap on the coming unlogged meals that have the same original, each with its own portion, in time order.
+ * A return to the original is repeated on those that were swapped for the dish now left.
+ */
+export function repeatsOf(tables: Pick<Tables, 'meals' | 'mealStates' | 'recipes'>, swap: Swap, today: Day): Swap[] {
+  const titleOf = titlesIn(tables);
+  const { prescribed } = swap.meal;
+  return [...tables.meals]
+    .flatMap(([day, meals]) => (day < today ? [] : [...meals.values()]))
+    .filter((other) => other.recipeId === prescribed.recipeId && other.id !== prescribed.id && !other.removed)
+    .filter((other) => other.date > today || prescribed.date !== today || byMealTime(other, prescribed) > 0)
+    .sort(byMealTime)
+    .map((other) => resolveMeal(other, tables.mealStates.get(other.date)?.get(other.id), titleOf))
+    .flatMap((meal) => {
+      const option = meal.log ? undefined : repeatedOption(swap, meal, listOptions(meal.prescribed, titleOf));
+      return option ? [{ meal, option }] : [];
+    });
+}
+
+/** The last day on which each dish was eaten at another meal. Titles name a dish across edits of its recipe. */
+export function lastEatenByTitle(mealStates: Tables['mealStates'], exceptMealId: string): Map<string, Day> {
+  const last = new Map<string, Day>();
+  for (const states of mealStates.values()) {
+    for (const { mealId, date, log } of states.values()) {
+      if (!log || !isEaten(log.status) || mealId === exceptMealId) continue;
+      if (date > (last.get(log.title) ?? '')) last.set(log.title, date);
+    }
+  }
+  return last;
+}

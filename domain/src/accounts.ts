@@ -19,6 +19,7 @@ export const emailField = z
   .check(
     z.trim(),
     z.toLowerCase(),
+    z.normalize('NFC'),
     z.maxLength(254, { error: 'must be at most 254 characters', abort: true }),
     z.regex(/^[\p{L}\d.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\d-]+(\.[\p{L}\d-]+)+$/u, 'must be an email address'),
   );

@@ -6,7 +6,7 @@ export const dayField = z.iso.date('must be a real date, as YYYY-MM-DD').check(i
 
 export const momentField = z.iso
   .datetime({ offset: true, error: 'must be a moment with its offset, such as 2027-01-13T21:30:00.000-05:00' })
-  .check(inKnownCentury);
+  .check(z.maxLength(35, 'must have at most nine decimals'), inKnownCentury);
 
 export const idField = z.guid('must be a uuid').check(z.toLowerCase());
 

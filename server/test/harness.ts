@@ -16,10 +16,10 @@ async function freshPostgres(adminUrl: string) {
 }
 
 /** A server for one test file: embedded, or on a fresh database when TEST_DATABASE_URL is set. */
-export async function serverForFile(options?: ServerOptions) {
+export async function serverForFile(options?: ServerOptions, env = {}) {
   const postgres = process.env.TEST_DATABASE_URL ? await freshPostgres(process.env.TEST_DATABASE_URL) : undefined;
   const dataDir = mkdtempSync(join(tmpdir(), 'miplan-server-'));
-  const settings = readSettings({ PORT: '0', DATA_DIR: dataDir, DATABASE_URL: postgres?.url });
+  const settings = readSettings({ PORT: '0', DATA_DIR: dataDir, DATABASE_URL: postgres?.url, ...env });
   const server = await startServer(settings, options);
   afterAll(async () => {
     await server.close();

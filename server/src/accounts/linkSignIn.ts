@@ -69,7 +69,7 @@ export async function redeemLink(
     const { email, code } = link;
     await tx
       .insert(users)
-      .values({ email, emailTrusted: true, createdAt: new Date(now()) })
+      .values({ email, createdAt: new Date(now()) })
       .onConflictDoNothing();
     const user = only(await tx.select().from(users).where(eq(users.email, email)).for('update'));
     // Whoever set that password may not be the owner of the address, who has only now shown up.

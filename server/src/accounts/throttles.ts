@@ -1,3 +1,4 @@
+import { isIPv6 } from 'node:net';
 import { MINUTE_MS } from '@miplan/domain/days';
 import type { ErrorCode } from '@miplan/domain/errors';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
@@ -24,8 +25,16 @@ export interface Throttle {
   allowance: number;
 }
 
+/** One IPv6 subscriber holds a whole /64, and can take a new address in it for each attempt. */
+function networkOf(address: string): string {
+  if (!isIPv6(address) || address.includes('.')) return address;
+  const [head = [], tail = []] = address.split('::').map((half) => half.split(':').filter(Boolean));
+  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
+  return groups.slice(0, 4).join(':');
+}
+
 export const throttle = (kind: keyof typeof ALLOWANCES, who: string): Throttle => ({
-  keyHash: digestOf(`${kind} ${who}`),
+  keyHash: digestOf(`${kind} ${networkOf(who)}`),
   allowance: ALLOWANCES[kind],
 });
 

@@ -21,10 +21,17 @@ import { only } from '../db/database';
 import { careLinks, invitations } from '../db/linkTables';
 import { openTo } from '../http/access';
 import type { Api } from '../http/api';
-import { notFound, Refusal } from '../http/refusals';
+import { Refusal } from '../http/refusals';
 import { newToken } from '../secrets';
 import type { Services } from '../services';
-import { acceptInvitation, endCareLink, findInvitation, invitationStatus, usableInvitation } from './invitations';
+import {
+  acceptInvitation,
+  endCareLink,
+  findInvitation,
+  invitationStatus,
+  invitationUnknown,
+  usableInvitation,
+} from './invitations';
 
 const INVITATION_DAYS = 14;
 
@@ -115,7 +122,7 @@ export function invitationRoutes(api: Api, services: Services): void {
     ({ professionalId, params }) =>
       database.transaction(async (tx) => {
         const { careLinkId, status, ...invitation } = await findInvitation(tx, params.code);
-        if (invitation.professionalId !== professionalId) throw notFound('invitation');
+        if (invitation.professionalId !== professionalId) throw invitationUnknown();
         if (status === 'revoked' || (careLinkId && (await endCareLink(tx, careLinkId, 'invited')))) return DONE;
         throw new Refusal('already_linked', 'This invitation was accepted; end its care link instead');
       }),

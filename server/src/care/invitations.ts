@@ -15,9 +15,11 @@ export function invitationStatus({ status, expiresAt }: StoredInvitation, nowMs:
   return status === 'pending' && expiresAt.getTime() <= nowMs ? 'expired' : status;
 }
 
+export const invitationUnknown = () => new Refusal('invitation_unknown', 'There is no such invitation');
+
 export async function findInvitation(db: Db, code: string): Promise<StoredInvitation> {
   const [invitation] = CODE.test(code) ? await db.select().from(invitations).where(eq(invitations.code, code)) : [];
-  if (!invitation) throw new Refusal('invitation_unknown', 'There is no such invitation');
+  if (!invitation) throw invitationUnknown();
   return invitation;
 }
 

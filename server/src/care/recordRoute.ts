@@ -1,5 +1,5 @@
 import { dayAdherence, weeklyAdherence } from '@miplan/domain/adherence';
-import { listDays, type Day } from '@miplan/domain/days';
+import { listDays, mondayOf, shiftDay, type Day } from '@miplan/domain/days';
 import { resolveMeals, type DayMeal, type TitleOf } from '@miplan/domain/meals';
 import { recordReply, type DishSwaps, type RecordedMeal } from '@miplan/domain/proReplies';
 import type { Stamp } from '@miplan/domain/records';
@@ -16,7 +16,11 @@ const withoutStamp = <Row extends { stamp: Stamp }>({ stamp: _stamp, ...row }: R
 
 function byDate<Row extends { date: Day }>(rows: Row[]): (date: Day) => Row[] {
   const groups = new Map<Day, Row[]>();
-  for (const row of rows) groups.set(row.date, [...(groups.get(row.date) ?? []), row]);
+  for (const row of rows) {
+    const group = groups.get(row.date) ?? [];
+    group.push(row);
+    groups.set(row.date, group);
+  }
   return (date) => groups.get(date) ?? [];
 }
 
@@ -53,10 +57,12 @@ export function recordRoute(api: Api, { database: { db }, now }: Services): void
     const { id } = ownedLink;
     const today = todayOf(ownedLink, now());
     const range = readRange(query, today);
+    // A week's figure is the patient's own, even where the range cuts the week.
+    const wholeWeeks = { from: mondayOf(range.from), to: shiftDay(mondayOf(range.to), 6) };
     const [[plan], prescribed, states, water, checkIns, metrics, reports] = await Promise.all([
       readPlan(db, id),
-      readMeals(db, id, range),
-      readMealStates(db, id, range),
+      readMeals(db, id, wholeWeeks),
+      readMealStates(db, id, wholeWeeks),
       readWater(db, id, range),
       readCheckIns(db, id, range),
       readMetricEntries(db, id, range),
@@ -74,7 +80,11 @@ export function recordRoute(api: Api, { database: { db }, now }: Services): void
       checkIn: checkInsOn(date)[0] ?? null,
       meals: mealsOn(date).map((meal) => recordedMeal(meal, titleOf)),
     }));
-    const weeks = weeklyAdherence(days, today);
-    return { today, days, weeks, swaps: swapsOf(meals), metrics: metrics.map(withoutStamp), reports };
+    const weeks = weeklyAdherence(
+      listDays(wholeWeeks).map((date) => ({ date, adherence: dayAdherence(mealsOn(date)) })),
+      today,
+    );
+    const swaps = swapsOf(listDays(range).flatMap(mealsOn));
+    return { today, days, weeks, swaps, metrics: metrics.map(withoutStamp), reports };
   });
 }

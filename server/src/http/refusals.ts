@@ -63,7 +63,10 @@ export function logFailure(log: FastifyBaseLogger, error: unknown): Failure {
 }
 
 export function refusalOf(error: unknown, log: FastifyBaseLogger): Refusal {
-  if (error instanceof Refusal) return error;
+  if (error instanceof Refusal) {
+    if (error.cause) logFailure(log, error);
+    return error;
+  }
   const known = refusalOfFramework(error as Failure);
   if (known) return known;
   const { code, message } = logFailure(log, error);

@@ -1,21 +1,30 @@
 #!/usr/bin/env bash
 # Usage: scripts/with-postgres.sh COMMAND…  Runs it with TEST_DATABASE_URL set to a throwaway PostgreSQL on loopback.
+# TEST_POSTGRES_CTL is a pg_ctl for it, and POSTGRES_BIN holds its tools.
 set -euo pipefail
 
-bin=${POSTGRES_BIN:-$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -1)}
+export POSTGRES_BIN=${POSTGRES_BIN:-$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -1)}
 folder=$(mktemp -d)
-port=$(node -e "const s = net.createServer().listen(0, '127.0.0.1', () => { console.log('' + s.address().port); s.close(); })")
+port=$(node "$(dirname "$0")/free-port.js")
 
 # PostgreSQL refuses to run as root.
-as_owner=()
+as_owner=
 if ((EUID == 0)); then
   chown postgres "$folder"
-  as_owner=(runuser -u postgres --)
+  as_owner='runuser -u postgres --'
 fi
-pg() { (cd "$folder" && "${as_owner[@]}" "$bin/$1" -D "$folder/data" "${@:2}" >/dev/null); }
 
-trap 'pg pg_ctl stop -m immediate || true; rm -rf "$folder"' EXIT
-pg initdb --username=miplan --auth=trust --encoding=UTF8 --no-locale --no-sync
-pg pg_ctl start --wait -l "$folder/log" -o "-h 127.0.0.1 -p $port -k $folder -c max_connections=300"
+export TEST_POSTGRES_CTL=$folder/ctl
+cat >"$TEST_POSTGRES_CTL" <<END
+#!/bin/sh
+cd '$folder' && exec $as_owner '$POSTGRES_BIN/pg_ctl' -D '$folder/data' -l '$folder/log' --wait "\$@" >/dev/null
+END
+chmod +x "$TEST_POSTGRES_CTL"
+
+trap '"$TEST_POSTGRES_CTL" stop -m immediate || true; rm -rf "$folder"' EXIT
+"$TEST_POSTGRES_CTL" initdb -o '--username=miplan --auth=trust --encoding=UTF8 --no-locale --no-sync'
+printf '%s\n' "listen_addresses='127.0.0.1'" "port=$port" "unix_socket_directories='$folder'" max_connections=300 \
+  >>"$folder/data/postgresql.conf"
+"$TEST_POSTGRES_CTL" start
 
 TEST_DATABASE_URL="postgres://miplan@127.0.0.1:$port/postgres" "$@"

@@ -16,10 +16,10 @@ function checkoutAbove(folder: string): string {
 
 export const checkout = checkoutAbove(process.cwd());
 
-/** Starts `miplan` from source. It inherits no setting, so a developer's own server is never touched. */
-export function spawnMiplan(args: string[], env: Env = {}) {
+/** Starts `miplan`, by default from source. It inherits no setting, so a developer's own server is never touched. */
+export function spawnMiplan(args: string[], env: Env = {}, program = ['--import', 'tsx', ENTRY]) {
   const { PATH, SystemRoot, TMPDIR, TEMP, TZ } = process.env;
-  const child = spawn(process.execPath, ['--import', 'tsx', ENTRY, ...args], {
+  const child = spawn(process.execPath, [...program, ...args], {
     cwd: checkout,
     env: { PATH, SystemRoot, TMPDIR, TEMP, TZ, ...env } as unknown as NodeJS.ProcessEnv,
   });
@@ -39,6 +39,7 @@ export function spawnMiplan(args: string[], env: Env = {}) {
   );
 
   return {
+    pid: child.pid,
     output,
     ended,
     /** The first group of `pattern`, once it has been printed. */

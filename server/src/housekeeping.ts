@@ -5,6 +5,7 @@ import { LIMITS } from '@miplan/domain/limits';
 import { and, lt } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { SESSION_IDLE_DAYS } from './accounts/sessions';
+import { DELETED_HASH_DAYS, dropDeletions } from './backup/deletionLog';
 import { deletedAccounts, deletedSessions, sessions, signInLinks, throttles } from './db/accountTables';
 import { files } from './db/careTables';
 import { discardFiles, emptyTrash, isAttached } from './files/ownership';
@@ -13,7 +14,6 @@ import type { Services } from './services';
 
 const FIRST_RUN_MS = MINUTE_MS;
 const INTERVAL_MS = 15 * MINUTE_MS;
-const DELETED_HASH_DAYS = 30;
 const UNATTACHED_DAYS = LIMITS.unsentWriteDays + 10;
 const RECHECK_ATTACHED_DAYS = 7;
 
@@ -35,6 +35,7 @@ export async function keepHouse(services: Services): Promise<void> {
   await db.delete(sessions).where(lt(sessions.usedAt, daysAgo(SESSION_IDLE_DAYS)));
   await db.delete(deletedAccounts).where(lt(deletedAccounts.deletedAt, daysAgo(DELETED_HASH_DAYS)));
   await db.delete(deletedSessions).where(lt(deletedSessions.deletedAt, daysAgo(DELETED_HASH_DAYS)));
+  await dropDeletions(services.deletionLog, daysAgo(DELETED_HASH_DAYS));
   await transaction(async (tx) => {
     const isDue = lt(files.neededAt, daysAgo(RECHECK_ATTACHED_DAYS));
     await tx.update(files).set({ neededAt: now }).where(and(isDue, isAttached));

@@ -8,6 +8,8 @@ export interface Services {
   store: FileStore;
   /** Where uploads wait while they are checked. */
   incomingDir: string;
+  /** The folder that lists the deleted accounts. */
+  deletionLog: string;
   /** Absent when the server cannot send mail. */
   sendLink: SendLink | undefined;
   adminToken: string;

@@ -18,6 +18,12 @@ const publicUrl = urlField(/^https?$/, 'https://plan.example.org').check(
 
 const isPort = (port: string) => /^\d{1,5}$/.test(port) && Number(port) <= 65535;
 
+const FINGERPRINT = /^[\dA-F]{2}(:?[\dA-F]{2}){31}$/i;
+
+const listOf = (value: string) => value.split(/[\s,]+/).filter(Boolean);
+
+const withColons = (fingerprint: string) => fingerprint.toUpperCase().replace(/(\w\w):?(?!$)/g, '$1:');
+
 const environment = z.object({
   PORT: z._default(z.string().check(z.refine(isPort, 'must be a whole number from 0 to 65535')), '4000'),
   HOST: z._default(z.string(), '127.0.0.1'),
@@ -36,6 +42,21 @@ const environment = z.object({
   S3_REGION: z._default(z.string(), 'us-east-1'),
   S3_ACCESS_KEY_ID: text,
   S3_SECRET_ACCESS_KEY: text,
+  MIPLAN_APP_ID: z._default(
+    z.string().check(z.regex(/^[a-z][\w-]*(\.[\w-]+)+$/i, 'must be an app id such as org.example.plan')),
+    'app.miplan.paciente',
+  ),
+  ANDROID_CERT_SHA256: z.optional(
+    z
+      .string()
+      .check(
+        z.refine(
+          (value) => listOf(value).every((fingerprint) => FINGERPRINT.test(fingerprint)),
+          'must be SHA-256 fingerprints, each of 32 hexadecimal pairs, with commas between them',
+        ),
+      ),
+  ),
+  APPLE_TEAM_ID: z.optional(z.string().check(z.regex(/^[A-Z\d]{10}$/i, 'must be 10 letters and digits'))),
 });
 type Environment = z.infer<typeof environment>;
 
@@ -45,6 +66,12 @@ export interface S3Settings {
   region: string;
   accessKeyId: string;
   secretAccessKey: string;
+}
+
+export interface PhoneAppSettings {
+  id: string;
+  androidCertificates?: string[];
+  appleTeamId?: string;
 }
 
 export interface Settings {
@@ -62,6 +89,7 @@ export interface Settings {
   trustProxy: number | string;
   logLevel: (typeof LOG_LEVELS)[number];
   s3?: S3Settings;
+  phoneApp: PhoneAppSettings;
 }
 
 function readS3(env: Environment): S3Settings | undefined {
@@ -104,5 +132,10 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     trustProxy: readTrustProxy(env.TRUST_PROXY),
     logLevel: env.LOG_LEVEL,
     s3: readS3(env),
+    phoneApp: {
+      id: env.MIPLAN_APP_ID,
+      androidCertificates: env.ANDROID_CERT_SHA256 ? listOf(env.ANDROID_CERT_SHA256).map(withColons) : undefined,
+      appleTeamId: env.APPLE_TEAM_ID?.toUpperCase(),
+    },
   };
 }

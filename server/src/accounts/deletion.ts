@@ -1,4 +1,5 @@
 import { eq, inArray, or } from 'drizzle-orm';
+import { addDeletions, entryFor } from '../backup/deletionLog';
 import { announce } from '../chat/events';
 import { deletedAccounts, deletedSessions, sessions, signInLinks, users } from '../db/accountTables';
 import { files } from '../db/careTables';
@@ -8,8 +9,8 @@ import { digestOf } from '../secrets';
 import type { Services } from '../services';
 
 /** Removes every row of a patient and puts their files in the trash. Only hashes stay, until housekeeping. */
-export function deleteAccount({ database, now }: Services, userId: string): Promise<void> {
-  return database.transaction(async (tx) => {
+export async function deleteAccount({ database, deletionLog, now }: Services, userId: string): Promise<void> {
+  await database.transaction(async (tx) => {
     const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('update');
     if (!user) return;
     // Locking the links waits for writes and uploads in flight, so none of their files is missed.
@@ -58,5 +59,7 @@ export function deleteAccount({ database, now }: Services, userId: string): Prom
     await tx.delete(signInLinks).where(eq(signInLinks.email, user.email));
     await tx.delete(users).where(eq(users.id, userId));
     await announce(tx, { kind: 'access', patientId: userId });
+    // Before the commit: a crash in between leaves a deletion that the next start completes.
+    await addDeletions(deletionLog, [entryFor(userId, now())]);
   });
 }

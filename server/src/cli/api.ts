@@ -52,6 +52,7 @@ export function apiAt(url: string, token?: string) {
       form.append('file', await openAsBlob(file), 'file');
       return call('POST', path, form);
     },
+    stream: async (path: string) => (await request('GET', path)).body as AsyncIterable<Uint8Array>,
     async download(filePath: string) {
       const response = await request('GET', `/files/${encodeURIComponent(filePath)}`);
       return { mime: response.headers.get('content-type'), bytes: Buffer.from(await response.arrayBuffer()) };

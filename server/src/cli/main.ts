@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { isRefusal } from './api';
+import { addBackupCommands } from './backupCommands';
 import { addChatCommands } from './chatCommands';
 import { addOperatorCommands } from './operatorCommands';
 import { addPatientCommands } from './patientCommands';
@@ -35,6 +36,7 @@ addChatCommands(program);
 
 program.commandsGroup('Operator (MIPLAN_URL, ADMIN_TOKEN):');
 addOperatorCommands(program);
+addBackupCommands(program);
 
 // A reader such as `head` may leave before the end.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));

@@ -1,9 +1,8 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Pool, PoolClient } from 'pg';
-import { migrationsFolder } from '../paths';
 import type { Settings } from '../settings';
 import { installation } from './accountTables';
+import { migrate } from './migrations';
 
 export type Db = NodePgDatabase;
 
@@ -71,20 +70,20 @@ async function bracketed<Result>(
   }
 }
 
-function migrateAlone(pool: Pool): Promise<void> {
+function migrateAlone(pool: Pool, count?: number): Promise<void> {
   const unlock = `select pg_advisory_unlock(${MIGRATION_LOCK})`;
   return bracketed(pool, [`select pg_advisory_lock(${MIGRATION_LOCK})`, unlock, unlock], async (db) => {
-    await migrate(db, { migrationsFolder });
+    await migrate(db, count);
     await db.insert(installation).values({}).onConflictDoNothing();
   });
 }
 
-export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
+export async function openDatabase({ databaseUrl, dataDir }: Settings, upToMigration?: number): Promise<Database> {
   const { pool, ...engine } = databaseUrl
     ? (await import('./postgres')).openPostgres(databaseUrl)
     : await (await import('./embedded')).openEmbedded(dataDir);
   try {
-    await migrateAlone(pool);
+    await migrateAlone(pool, upToMigration);
   } catch (error) {
     await engine.close();
     if (!databaseUrl) throw error;

@@ -7,7 +7,14 @@ const RECONNECT_MS = 1000;
 const ignore = () => {};
 
 export function openPostgres(connectionString: string): Engine {
-  const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true, options: '-c datestyle=ISO' };
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // The time-out frees the locks of an instance that vanished in the middle of a write.
+    options: '-c datestyle=ISO -c idle_in_transaction_session_timeout=60s',
+  };
   const pool = new pg.Pool({ ...config, max: 16 });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 

@@ -14,6 +14,12 @@ export interface ReadyFile {
   sizeBytes: number;
 }
 
+/** Whether `read` failed because there is no such key. */
+export function isMissingFile(error: unknown): boolean {
+  const { code, name } = error as NodeJS.ErrnoException;
+  return code === 'ENOENT' || name === 'NoSuchKey';
+}
+
 export interface FileStore {
   /** Resolves once the bytes would survive a power cut. It may move the file away. */
   put(key: string, file: ReadyFile): Promise<void>;

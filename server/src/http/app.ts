@@ -11,6 +11,7 @@ import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import type * as z from 'zod/mini';
 import { accountRoutes } from '../accounts/accountRoutes';
 import { operatorRoutes } from '../accounts/operatorRoutes';
+import { backupRoutes } from '../backup/backupRoutes';
 import { careLinkRoutes } from '../care/careLinkRoutes';
 import { invitationRoutes } from '../care/invitationRoutes';
 import { recordRoute } from '../care/recordRoute';
@@ -29,6 +30,7 @@ import { trackingRoutes } from '../tracking/trackingRoutes';
 import { waterRoutes } from '../tracking/waterRoutes';
 import { installGate, openTo } from './access';
 import type { Api } from './api';
+import { serveAppLinks } from './appLinks';
 import { openApiRoute } from './openApi';
 import { notFound, parseInput, sendRefusal } from './refusals';
 import { isPage, serveWebApp } from './webApp';
@@ -54,6 +56,7 @@ const FEATURES: ((api: Api, services: Services) => void | Promise<void>)[] = [
   healthRoute,
   accountRoutes,
   operatorRoutes,
+  backupRoutes,
   invitationRoutes,
   careLinkRoutes,
   recordRoute,
@@ -105,7 +108,7 @@ function speakJson(app: FastifyInstance): void {
 
 export async function buildApp(
   services: Services,
-  { logLevel, trustProxy }: Settings,
+  { logLevel, trustProxy, phoneApp }: Settings,
   { webRoot, corsOrigins }: WebOptions,
 ): Promise<FastifyInstance> {
   // A path can hold an invitation code or a media key, so the log names the route only.
@@ -145,6 +148,7 @@ export async function buildApp(
     { prefix: '/api' },
   );
 
+  serveAppLinks(app, phoneApp);
   if (webRoot) await serveWebApp(app, webRoot);
   app.setNotFoundHandler((request, reply) => {
     if (webRoot && isPage(request)) return reply.sendFile('index.html');

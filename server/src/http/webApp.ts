@@ -6,7 +6,7 @@ const HASHED = /^(_expo\/static|assets)\//;
 
 /** A path that the app's router draws, as opposed to a missing file or API call. */
 export const isPage = ({ method, url }: FastifyRequest): boolean =>
-  (method === 'GET' || method === 'HEAD') && !/^\/(api|_expo|assets)(\/|\?|$)|^[^?]*\.\w+(\?|$)/.test(url);
+  (method === 'GET' || method === 'HEAD') && !/^\/(api|_expo|assets|\.well-known)(\/|\?|$)|^[^?]*\.\w+(\?|$)/.test(url);
 
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
   await app.register(fastifyStatic, {

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { keepReminders } from '@/services/reminders';
 import { keepInSync, launch } from '@/services/sync';
 import { sessionStore } from '@/stores/session';
 
@@ -11,6 +12,7 @@ export function useLaunch(): boolean {
     launch().catch((error: unknown) => setFailure({ error }));
     return stop;
   }, []);
+  useEffect(() => keepReminders(), []);
   const launched = useStore(sessionStore, (state) => state.launched);
   if (failure) throw failure.error;
   return launched;

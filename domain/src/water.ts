@@ -13,6 +13,12 @@ export function drunkMl(entries: Iterable<WaterEntry>): number {
   return [...entries].reduce((sum, entry) => (entry.undone ? sum : sum + entry.ml), 0);
 }
 
+/** What an undo removes: the latest entry that still counts. */
+export function lastDrink(entries: Iterable<WaterEntry>): WaterEntry | undefined {
+  const counted = [...entries].filter((entry) => !entry.undone);
+  return counted.sort((a, b) => Date.parse(a.at) - Date.parse(b.at)).at(-1);
+}
+
 export const fitsInWaterDay = (drunk: number, ml: number): boolean => drunk + ml <= LIMITS.waterDayMl;
 
 export function waterGoalOn(plan: Pick<Plan, 'waterGoalSteps'> | undefined, day: Day): number {

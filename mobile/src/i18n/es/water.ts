@@ -1,1 +1,23 @@
-export const water = {} as const;
+export const water = {
+  title: 'Agua',
+  ring: 'Agua: {{drunk}} de {{goal}}',
+  ringHint: 'Abre las demás cantidades',
+  ofGoal: 'de {{goal}} hoy',
+  todayTotal: 'Hoy: {{drunk}} de {{goal}}',
+  streak_one: 'Racha: {{count}} día',
+  streak_other: 'Racha: {{count}} días',
+  addAmount: '+{{ml}} ml',
+  added: 'Anotaste {{amount}} de agua',
+  otherAmount: 'Otra cantidad',
+  amount: 'Cantidad de agua',
+  add: 'Añadir',
+  undoLast: 'Deshacer: {{amount}} de las {{time}}',
+  dayLimit: 'Un día admite hasta {{limit}}. Hoy caben {{room}} más.',
+  dayFull: 'Un día admite hasta {{limit}}, y hoy ya están anotados.',
+  faults: {
+    empty: 'Escribe una cantidad entre {{min}} y {{max}} ml.',
+    notANumber: 'Escribe solo el número de mililitros, como 330.',
+    fraction: 'Escribe mililitros enteros, sin decimales. Un litro son 1000 ml.',
+    outOfRange: 'La cantidad debe estar entre {{min}} y {{max}} ml.',
+  },
+} as const;

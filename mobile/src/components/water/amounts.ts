@@ -1,0 +1,2 @@
+export const GLASS_ML = 250;
+export const BOTTLE_ML = 500;

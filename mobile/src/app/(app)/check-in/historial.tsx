@@ -1,0 +1,1 @@
+export { CheckInHistory as default } from '@/components/checkIn/CheckInHistory';

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { checkInWeeks } from '@miplan/domain/checkIns';
+import { WHOLE } from '@miplan/domain/tables';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Segments } from '@/components/ui/Segments';
+import { StackPage } from '@/components/ui/StackPage';
+import { Text } from '@/components/ui/Text';
+import { refreshRecords } from '@/hooks/actions';
+import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { useTable } from '@/hooks/useRecords';
+import { AwaitedRecords } from './AwaitedRecords';
+import { WeekCard } from './WeekCard';
+
+const WEEKS_IN = { fourWeeks: 4, threeMonths: 13 };
+
+export function CheckInHistory() {
+  const { t } = useTranslation('checkIn');
+  const today = useCurrentDay();
+  const checkIns = useTable('checkIns');
+  const [span, setSpan] = useState<keyof typeof WEEKS_IN>('fourWeeks');
+  const [asList, setAsList] = useState(false);
+  const weeks = checkInWeeks((day) => checkIns.get(day)?.get(WHOLE), today, WEEKS_IN[span]);
+  const isEmpty = checkIns.size === 0;
+
+  return (
+    <StackPage
+      title={t('history.title')}
+      subtitle={t('history.subtitle')}
+      back="/check-in"
+      onRefresh={refreshRecords}
+      accessory={
+        !isEmpty && (
+          <IconButton
+            icon={asList ? 'calendar-outline' : 'list-outline'}
+            label={t(asList ? 'history.asCalendar' : 'history.asList')}
+            onPress={() => setAsList(!asList)}
+          />
+        )
+      }
+    >
+      <AwaitedRecords>
+        {isEmpty ? (
+          <EmptyState
+            drawing="checkIn"
+            title={t('history.emptyTitle')}
+            text={t('history.emptyText')}
+            action={{ label: t('history.start'), onPress: () => router.dismissTo('/check-in') }}
+          />
+        ) : (
+          <>
+            <Segments
+              label={t('history.span')}
+              options={(['fourWeeks', 'threeMonths'] as const).map((value) => ({
+                value,
+                label: t(`history.${value}`),
+              }))}
+              value={span}
+              onChange={setSpan}
+            />
+            {!asList && (
+              <Text variant="caption" tone="muted">
+                {t('history.key')}
+              </Text>
+            )}
+            {weeks.map((week) => (
+              <WeekCard key={week.monday} week={week} today={today} asList={asList} />
+            ))}
+          </>
+        )}
+      </AwaitedRecords>
+    </StackPage>
+  );
+}

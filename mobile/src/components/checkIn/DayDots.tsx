@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { CHECK_IN_SCALES, type Answers } from '@miplan/domain/checkIns';
+import { corner, themedStyles, useTheme } from '@/theme';
+import { SCALE_COLORS } from './scales';
+
+const DOT = 8;
+const STEP = 7;
+export const DOTS_HEIGHT = DOT + 4 * STEP;
+
+/** Three stems, in the form's order, each with its dot at the answer's height. */
+export function DayDots({ answers }: { answers: Answers }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.stems}>
+      {CHECK_IN_SCALES.map((scale) => (
+        <View key={scale} style={styles.stem}>
+          <View
+            style={[
+              styles.dot,
+              { bottom: (answers[scale] - 1) * STEP, backgroundColor: colors[SCALE_COLORS[scale].ink] },
+            ]}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stems: { flexDirection: 'row', gap: DOT },
+  stem: { width: 2, height: DOTS_HEIGHT, borderRadius: 1, backgroundColor: colors.controlOutline },
+  dot: { position: 'absolute', left: 1 - DOT / 2, width: DOT, height: DOT, borderRadius: corner.round },
+}));

@@ -4,7 +4,7 @@ import type { Collection } from './changes';
 import { listDays, localDay, mondayOf, noonOf, shiftDay, type Day, type DayRange } from './days';
 import type { MeasuredMetric, Metric } from './records';
 import { mealsOn, rowAt, rowsAt, type Tables } from './tables';
-import { drunkMl } from './water';
+import { drunkMl, waterGoalOn } from './water';
 
 export const CHART_SPANS = ['fourWeeks', 'threeMonths'] as const;
 export type ChartSpan = (typeof CHART_SPANS)[number];
@@ -46,6 +46,9 @@ export function metricSeries(tables: Tables, metric: Metric, range: DayRange): D
     return value === null ? [] : [{ date, value }];
   });
 }
+
+export const waterGoalSeries = (tables: Tables, range: DayRange): DatedValue[] =>
+  listDays(range).map((date) => ({ date, value: waterGoalOn(rowAt(tables, 'plans'), date) }));
 
 export const meanValue = (series: readonly DatedValue[]): number =>
   series.reduce((sum, { value }) => sum + value, 0) / series.length;

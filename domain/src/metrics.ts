@@ -8,6 +8,8 @@ export const METRIC_RANGES = {
   hip: { min: 30, max: 250, unit: 'cm' },
 } as const satisfies Record<MeasuredMetric, unknown>;
 
+export const isMeasured = (metric: Metric): metric is MeasuredMetric => metric in METRIC_RANGES;
+
 /** What is tracked until the patient chooses. */
 export const INITIAL_TRACKING: Record<Metric, { enabled: boolean; frequency: Frequency }> = {
   weight: { enabled: true, frequency: 'weekly' },

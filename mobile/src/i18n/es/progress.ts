@@ -1,1 +1,51 @@
-export const progress = {} as const;
+export const progress = {
+  metrics: { weight: 'Peso', waist: 'Cintura', hip: 'Cadera', adherence: 'Adherencia', water: 'Agua', mood: 'Ánimo' },
+  span: { label: 'Periodo', fourWeeks: '4 semanas', threeMonths: '3 meses' },
+  week: {
+    title: 'Adherencia de esta semana',
+    explained: 'Comidas hechas del plan, en promedio de los días ya pasados',
+    notYet: 'Se calcula cuando termina el primer día con comidas de la semana',
+    lastWeek: 'Semana pasada',
+    today: 'Hoy',
+    none: 'Sin datos',
+  },
+  moodValue: '{{value}} de 5',
+  chart: 'Gráfica de {{metric}}. {{summary}}',
+  summary: {
+    none: 'No hay registros en este periodo.',
+    single: 'Un registro: {{value}} el {{day}}.',
+    change: 'De {{first}} el {{firstDay}} a {{last}} el {{lastDay}}.',
+    mean: 'Promedio de {{count}} días: {{mean}}.',
+  },
+  goalLine: 'La línea marca la meta de cada día.',
+  addEntry: 'Añadir registro',
+  addEntryTo: 'Añadir registro: {{metric}}',
+  showValues: 'Ver datos',
+  showValuesOf: 'Ver datos: {{metric}}',
+  entry: {
+    date: 'Fecha',
+    replaces: 'Reemplaza el registro de ese día: {{value}}.',
+    saved: '{{metric}}: {{value}} el {{day}}',
+    faults: {
+      empty: 'Escribe un valor entre {{min}} y {{max}} {{unit}}.',
+      notANumber: 'Escribe solo el número, en {{unit}}.',
+      manySeparators: 'Usa una sola coma o un solo punto para los decimales.',
+      outOfRange: 'El valor debe estar entre {{min}} y {{max}} {{unit}}.',
+    },
+  },
+  nothingTracked: {
+    title: 'No sigues ninguna métrica',
+    text: 'Tus registros se conservan. Elige qué quieres ver aquí.',
+  },
+  neverSynced: { title: 'Sin conexión', text: 'Tu progreso aparecerá cuando el teléfono vuelva a conectarse.' },
+  tracking: {
+    title: 'Ajustes de seguimiento',
+    choose: 'Elegir métricas',
+    intro:
+      'Elige qué sigues y cada cuánto. Al desactivar una métrica se oculta su gráfica y sus registros se conservan.',
+    frequencyOf: 'Frecuencia: {{metric}}',
+    frequencies: { daily: 'Diaria', weekly: 'Semanal', biweekly: 'Cada 2 semanas' },
+    notifications: 'Notificaciones',
+    notificationsHint: 'Los recordatorios siguen estas frecuencias',
+  },
+} as const;

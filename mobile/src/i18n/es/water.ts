@@ -3,7 +3,6 @@ export const water = {
   ring: 'Agua: {{drunk}} de {{goal}}',
   ringHint: 'Abre las demás cantidades',
   ofGoal: 'de {{goal}} hoy',
-  todayTotal: 'Hoy: {{drunk}} de {{goal}}',
   streak_one: 'Racha: {{count}} día',
   streak_other: 'Racha: {{count}} días',
   addAmount: '+{{ml}} ml',

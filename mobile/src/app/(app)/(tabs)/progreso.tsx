@@ -1,7 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { TabPage } from '@/components/ui/TabPage';
-
-export default function ProgressRoute() {
-  const { t } = useTranslation();
-  return <TabPage title={t('tabs.progress')} />;
-}
+export { ProgressPage as default } from '@/components/progress/ProgressPage';

@@ -2,6 +2,7 @@ import { FREQUENCIES } from '@miplan/domain/records';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DeniedHint } from '@/components/reminders/DeniedHint';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Segments } from '@/components/ui/Segments';
 import { StackPage } from '@/components/ui/StackPage';
@@ -45,6 +46,7 @@ export function TrackingPage() {
   return (
     <StackPage title={t('tracking.title')} back="/progreso">
       <Text tone="muted">{t('tracking.intro')}</Text>
+      <DeniedHint />
       <LinkRow
         icon="notifications-outline"
         label={t('tracking.notifications')}

@@ -49,8 +49,10 @@ export async function startServer(settings: Settings, options: ServerOptions = {
 
     async function shutDown(): Promise<void> {
       const cutOff = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE_MS);
+      // A connection whose request was under way would otherwise be kept alive after its reply.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
       await Promise.all([app.close(), stopHousekeeping()]);
-      clearTimeout(cutOff);
+      [cutOff, sweep].forEach(clearTimeout);
       await database.close();
     }
     let closing: Promise<void> | undefined;

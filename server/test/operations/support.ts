@@ -52,13 +52,17 @@ export async function fileAt(url: string, token: string, path: string) {
 
 export async function openChat(url: string, token: string) {
   const socket = new WebSocket(`${url}/api/chat`);
-  const frames = [];
-  socket.on('message', (data) => frames.push(JSON.parse(String(data))));
+  const firstText = new Promise((resolve) =>
+    socket.on('message', (data) => {
+      const { type, message } = JSON.parse(String(data));
+      if (type === 'message') resolve(message.text);
+    }),
+  );
   const closed = new Promise((resolve) => socket.on('close', resolve));
   await once(socket, 'open');
   socket.send(JSON.stringify({ type: 'auth', token }));
   await once(socket, 'message');
-  return { closed, texts: () => frames.filter(({ type }) => type === 'message').map(({ message }) => message.text) };
+  return { closed, firstText };
 }
 
 /** A patient with a record of every kind. */

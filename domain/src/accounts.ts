@@ -36,6 +36,9 @@ export const profileEdit = z.object({
   password: z.optional(newPasswordField),
 });
 
+/** Whether this is the word that confirms deleting an account. */
+export const confirmsDeletion = (typed: string): boolean => /^(DELETE|ELIMINAR)$/i.test(typed.trim());
+
 export const userRecord = z.object({
   id: z.string(),
   email: z.string(),

@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackPage } from '@/components/ui/StackPage';
+import { useHome } from '@/hooks/useSession';
 
 export default function UnknownRoute() {
   const { t } = useTranslation();
+  const home = useHome();
   return (
     <StackPage back={false}>
       <EmptyState
@@ -12,7 +14,7 @@ export default function UnknownRoute() {
         heading={1}
         title={t('notFound.title')}
         text={t('notFound.text')}
-        action={{ label: t('goHome'), onPress: () => router.replace('/') }}
+        action={{ label: t('goHome'), onPress: () => router.dismissTo(home) }}
       />
     </StackPage>
   );

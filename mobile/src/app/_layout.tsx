@@ -5,6 +5,7 @@ import { useAccess } from '@/hooks/useSession';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
+/** A screen that is closed to this person gives way to the first one listed that is open. The unlisted ones are public. */
 export default function RootLayout() {
   const ready = useLaunch();
   const access = useAccess();
@@ -19,7 +20,6 @@ export default function RootLayout() {
         </Stack.Protected>
         <Stack.Protected guard={access === 'signedOut'}>
           <Stack.Screen name="bienvenida" />
-          <Stack.Screen name="entrar" />
         </Stack.Protected>
       </Stack>
     </AppFrame>

@@ -102,11 +102,7 @@ export function SignInForm({ code, onLinkSent }: Props) {
       )}
       {sentTo && (
         <View role="alert">
-          <Banner
-            icon="mail-open-outline"
-            text={t('sent.title')}
-            detail={t('sent.text', { email: sentTo, minutes: 10 })}
-          />
+          <Banner icon="mail-open-outline" text={t('sent.title')} detail={t('sent.text', { email: sentTo })} />
         </View>
       )}
       {hasMail && (

@@ -1,20 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { StackPage } from '@/components/ui/StackPage';
+import { useLinkedCode } from '@/hooks/useLinkedCode';
 import { acceptInvitation } from '@/services/signIn';
 import { CodeForm } from './CodeForm';
-import { formLayout } from './layout';
+import { EntryPage } from './EntryPage';
+import { SignedInAs } from './SignedInAs';
+import { SignOutButton } from './SignOutButton';
 
-export function WaitingScreen({ code }: { code?: string }) {
+export function WaitingScreen() {
+  const code = useLinkedCode();
   const { t } = useTranslation('account');
   return (
-    <StackPage back={false}>
-      <EmptyState drawing="waiting" heading={1} title={t('waiting.title')} text={t('waiting.text')}>
-        <View style={formLayout.wide}>
-          <CodeForm initialCode={code} send={acceptInvitation} />
-        </View>
-      </EmptyState>
-    </StackPage>
+    <EntryPage
+      drawing="waiting"
+      title={t('waiting.title')}
+      text={t('waiting.text')}
+      link={<SignOutButton variant="bare" />}
+    >
+      <CodeForm key={code} initialCode={code} send={acceptInvitation} />
+      <SignedInAs />
+    </EntryPage>
   );
 }

@@ -1,29 +1,27 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { StackPage } from '@/components/ui/StackPage';
+import { useLinkedCode } from '@/hooks/useLinkedCode';
 import { checkInvitation } from '@/services/signIn';
 import { CodeForm } from './CodeForm';
-import { formLayout } from './layout';
+import { EntryPage } from './EntryPage';
+import { OpenInApp } from './OpenInApp';
 import { SessionEndNotice } from './SessionEndNotice';
 
-export function WelcomeScreen({ code }: { code?: string }) {
+export function WelcomeScreen() {
+  const code = useLinkedCode();
   const { t } = useTranslation('account');
   return (
-    <StackPage back={false}>
-      <EmptyState drawing="welcome" heading={1} title={t('welcome.title')} text={t('welcome.text')}>
-        <View style={formLayout.wide}>
-          <SessionEndNotice />
-          <CodeForm
-            initialCode={code}
-            send={checkInvitation}
-            onAccepted={(codigo) => router.push({ pathname: '/entrar', params: { codigo } })}
-          />
-          <Button label={t('welcome.returning')} variant="outlined" onPress={() => router.push('/entrar')} />
-        </View>
-      </EmptyState>
-    </StackPage>
+    <EntryPage drawing="welcome" title={t('welcome.title')} text={t('welcome.text')}>
+      <SessionEndNotice />
+      {!!code && <OpenInApp path={`/invitacion/${encodeURIComponent(code)}`} variant="soft" />}
+      <CodeForm
+        key={code}
+        initialCode={code}
+        send={checkInvitation}
+        onAccepted={(codigo) => router.push({ pathname: '/entrar', params: { codigo } })}
+      />
+      <Button label={t('welcome.returning')} variant="outlined" onPress={() => router.push('/entrar')} />
+    </EntryPage>
   );
 }

@@ -5,4 +5,5 @@ export const formLayout = StyleSheet.create({
   fields: { gap: space.md },
   wide: { alignSelf: 'stretch', gap: space.sm, marginTop: space.lg },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  apart: { marginTop: space.md },
 });

@@ -31,14 +31,14 @@ export const account = {
   },
   sent: {
     title: 'Revisa tu correo',
-    text: 'Enviamos un enlace a {{email}}. Sirve una sola vez y caduca en {{minutes}} minutos. Si no lo ves, mira en el correo no deseado.',
-    back: 'Usar otro correo o la contraseña',
+    text: 'Enviamos un enlace a {{email}}. Sirve una sola vez y caduca en unos minutos. Si no lo ves, mira en el correo no deseado.',
   },
   link: {
     title: 'Tu enlace para entrar',
     text: 'Sirve una sola vez. Toca el botón para abrir tu cuenta.',
     here: 'Entrar en este navegador',
     passwordHint: 'Solo esta vez, para confirmar que la cuenta es tuya. Si la olvidaste, avisa a tu nutricionista.',
+    wrongPassword: 'Esa no es la contraseña de esta cuenta.',
     goneTitle: 'Este enlace ya no sirve',
     another: 'Pedir otro enlace',
     signedInTitle: 'Ya tienes una sesión abierta',
@@ -52,7 +52,7 @@ export const account = {
     as: 'Entraste como {{email}}',
   },
   linked: {
-    title: 'Ya tienes nutricionista',
+    title: 'Ya tienes acceso a tu plan',
     text: 'Tu cuenta está vinculada con {{name}}. Para aceptar la invitación de otra persona, pídele antes que termine ese vínculo.',
     open: 'Ver mi plan',
   },
@@ -63,6 +63,7 @@ export const account = {
     sending: 'Enviando lo que queda pendiente…',
     unsent_one: 'Hay {{count}} registro sin enviar. Si cierras la sesión ahora, se pierde.',
     unsent_other: 'Hay {{count}} registros sin enviar. Si cierras la sesión ahora, se pierden.',
+    confirm: 'Sí, cerrar sesión',
     anyway: 'Cerrar sesión de todos modos',
   },
   profile: {

@@ -1,7 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { TabPage } from '@/components/ui/TabPage';
-
-export default function MoreRoute() {
-  const { t } = useTranslation();
-  return <TabPage title={t('tabs.more')} />;
-}
+export { MoreScreen as default } from '@/components/more/MoreScreen';

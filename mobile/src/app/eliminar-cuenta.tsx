@@ -1,0 +1,1 @@
+export { DeletionPage as default } from '@/components/privacy/DeletionPage';

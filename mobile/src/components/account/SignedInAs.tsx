@@ -6,7 +6,7 @@ export function SignedInAs() {
   const { t } = useTranslation('account');
   return (
     <Text variant="caption" tone="muted" center>
-      {t('waiting.as', { email: useSession()?.user.email })}
+      {t('waiting.as', { email: useSession()?.user.email ?? '' })}
     </Text>
   );
 }

@@ -18,7 +18,7 @@ export function DayDots({ answers }: { answers: Answers }) {
           <View
             style={[
               styles.dot,
-              { bottom: (answers[scale] - 1) * STEP, backgroundColor: colors[SCALE_COLORS[scale].ink] },
+              { bottom: (answers[scale] - 1) * STEP, backgroundColor: colors[SCALE_COLORS[scale].dot] },
             ]}
           />
         </View>

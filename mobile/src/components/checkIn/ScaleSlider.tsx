@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CHECK_IN_STOPS, type CheckInScale } from '@miplan/domain/checkIns';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -32,6 +32,8 @@ export function ScaleSlider({ scale, question, value, onChange, isMissing, focus
   const { ink, soft } = SCALE_COLORS[scale];
   const slider = useRef<View>(null);
   const [stopWidth, setStopWidth] = useState(0);
+  const isTextLarge = useWindowDimensions().fontScale > 1.2;
+  const trackLook = { backgroundColor: colors[soft], marginHorizontal: Math.max(0, (stopWidth - THUMB_SIZE) / 2) };
 
   function set(wanted: number) {
     const next = Math.min(MAX, Math.max(MIN, wanted));
@@ -57,21 +59,23 @@ export function ScaleSlider({ scale, question, value, onChange, isMissing, focus
 
   return (
     <Card style={[styles.card, isMissing && { borderColor: colors.amberText }]}>
-      <View style={styles.heading}>
-        <View style={styles.titles}>
+      <View style={styles.titles}>
+        {/* The word always has its room: nothing may move under a dragging finger. */}
+        <View style={isTextLarge ? undefined : styles.oneLine}>
           <Text variant="section" heading={2}>
             {scaleName(scale)}
           </Text>
-          <Text variant="caption" tone="muted">
-            {question}
-          </Text>
+          {isMissing ? (
+            <Chip icon="arrow-down" tint="amber" label={t('needsAnswer')} />
+          ) : (
+            <Text variant="section" tone={ink} aria-hidden>
+              {value ? stopWord(scale, value) : '\u00A0'}
+            </Text>
+          )}
         </View>
-        {isMissing && <Chip icon="arrow-down" tint="amber" label={t('needsAnswer')} />}
-        {!!value && (
-          <Text variant="section" tone={ink} aria-hidden>
-            {stopWord(scale, value)}
-          </Text>
-        )}
+        <Text variant="caption" tone="muted">
+          {question}
+        </Text>
       </View>
       <View
         ref={slider}
@@ -83,7 +87,7 @@ export function ScaleSlider({ scale, question, value, onChange, isMissing, focus
         style={[styles.slider, style]}
       >
         <View aria-hidden style={styles.stops}>
-          <View style={[styles.track, { backgroundColor: colors[soft] }, isHeld && !value && styles.pressed]} />
+          <View style={[styles.track, trackLook, isHeld && !value && styles.pressed]} />
           {CHECK_IN_STOPS.map((stop) => (
             <View key={stop} style={styles.stop}>
               <View style={[styles.drawing, !!value && styles.passedOver]}>
@@ -91,8 +95,8 @@ export function ScaleSlider({ scale, question, value, onChange, isMissing, focus
               </View>
               {/* Five words in a row cannot grow much: the chosen one is repeated above at full size. */}
               <Text
-                variant={stop === value ? 'label' : 'caption'}
-                tone={stop === value ? ink : 'muted'}
+                variant="caption"
+                tone={stop === value ? 'ink' : 'muted'}
                 center
                 maxFontSizeMultiplier={1.1}
                 style={styles.word}
@@ -114,14 +118,8 @@ const TRACK_INSET = 4;
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.sm, paddingTop: space.md, paddingBottom: space.sm, gap: space.xs },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: space.sm,
-    paddingHorizontal: space.sm,
-  },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  titles: { paddingHorizontal: space.sm },
+  oneLine: { flexDirection: 'row', justifyContent: 'space-between' },
   slider: { paddingVertical: space.xs, borderRadius: corner.control },
   stops: { flexDirection: 'row', pointerEvents: 'none' },
   track: {

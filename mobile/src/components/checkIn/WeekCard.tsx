@@ -16,7 +16,7 @@ function Average({ scale, value }: { scale: CheckInScale; value: number }) {
   const { colors } = useTheme();
   return (
     <View style={styles.average}>
-      <View style={[styles.dot, { backgroundColor: colors[SCALE_COLORS[scale].ink] }]} />
+      <View style={[styles.dot, { backgroundColor: colors[SCALE_COLORS[scale].dot] }]} />
       <Text variant="caption" tabular>{`${scaleName(scale)} ${numberText(value, 1)}`}</Text>
     </View>
   );

@@ -4,10 +4,10 @@ import type { ColorRole } from '@/theme';
 
 /** A scale keeps its colour at every stop, so that no answer looks like a wrong one. */
 export const SCALE_COLORS = {
-  mood: { ink: 'olive', soft: 'sage' },
-  energy: { ink: 'amberText', soft: 'amberSoft' },
-  rest: { ink: 'waterText', soft: 'waterSoft' },
-} as const satisfies Record<CheckInScale, { ink: ColorRole; soft: ColorRole }>;
+  mood: { ink: 'olive', soft: 'sage', dot: 'olive' },
+  energy: { ink: 'amberText', soft: 'amberSoft', dot: 'amber' },
+  rest: { ink: 'waterText', soft: 'waterSoft', dot: 'water' },
+} as const satisfies Record<CheckInScale, Record<string, ColorRole>>;
 
 export const scaleName = (scale: CheckInScale): string => i18n.t(`checkIn:${scale}.name`);
 

@@ -121,7 +121,7 @@ export function CheckInForm({ openedFor }: { openedFor: Day }) {
         limit={LIMITS.noteChars}
         value={typedNote}
         onChangeText={(note) => changeDraft(day, { note })}
-        style={!typedNote && styles.emptyNote}
+        style={styles.note}
       />
       {(!!typedNote || (saved && changed)) && (
         <View style={styles.actions}>
@@ -140,6 +140,6 @@ export function CheckInForm({ openedFor }: { openedFor: Day }) {
 }
 
 const styles = StyleSheet.create({
-  emptyNote: { minHeight: 48 },
+  note: { minHeight: 68 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.sm },
 });

@@ -21,7 +21,7 @@ export function MetricCard({ metric, range }: { metric: Metric; range: DayRange 
   const tables = useTablesInView(SERIES_SOURCES[metric].collections);
   const isWater = metric === 'water';
   const series = metricSeries(tables, metric, range);
-  const summary = seriesSummary(metric, series);
+  const summary = seriesSummary(metric, series, range.to);
   const latest = series.at(-1);
   return (
     <Card>

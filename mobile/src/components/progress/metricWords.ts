@@ -1,4 +1,5 @@
 import { meanValue, type DatedValue } from '@miplan/domain/chartSeries';
+import type { Day } from '@miplan/domain/days';
 import { isMeasured, METRIC_RANGES } from '@miplan/domain/metrics';
 import type { Metric } from '@miplan/domain/records';
 import { mlText } from '@/hooks/useWater';
@@ -16,12 +17,16 @@ export function metricValueText(metric: Metric, value: number): string {
 }
 
 /** A chart in one sentence. */
-export function seriesSummary(metric: Metric, series: readonly DatedValue[]): string {
+export function seriesSummary(metric: Metric, series: readonly DatedValue[], today: Day): string {
   const [first, last] = [series[0], series.at(-1)];
   const text = (value: number) => metricValueText(metric, value);
   if (!first || !last) return t('summary.none');
   if (first === last) return t('summary.single', { value: text(last.value), day: dayAndMonth(last.date) });
-  if (!isMeasured(metric)) return t('summary.mean', { count: series.length, mean: text(meanValue(series)) });
+  if (!isMeasured(metric)) {
+    // Today is not over, and would pull the average down.
+    const past = series.filter(({ date }) => date < today);
+    return t('summary.mean', { count: past.length, mean: text(meanValue(past)) });
+  }
   return t('summary.change', {
     first: text(first.value),
     firstDay: dayAndMonth(first.date),

@@ -125,8 +125,8 @@ const styles = StyleSheet.create({
   track: {
     position: 'absolute',
     top: TRACK_INSET,
-    left: TRACK_INSET,
-    right: TRACK_INSET,
+    left: 0,
+    right: 0,
     height: THUMB_SIZE - 2 * TRACK_INSET,
     borderRadius: corner.round,
   },

@@ -27,7 +27,7 @@ export const reminders = {
   },
   denied: {
     text: 'Los recordatorios están apagados',
-    detail: 'Mi Plan no tiene permiso para mostrar notificaciones. Puedes darlo en los ajustes del teléfono.',
+    detail: 'El teléfono no permite las notificaciones de Mi Plan.',
     action: 'Abrir ajustes',
   },
   unavailable: {

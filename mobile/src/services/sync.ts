@@ -48,12 +48,7 @@ export function keepInSync(): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-let launching: Promise<void> | undefined;
-
-/** Opens what the phone holds. It needs no network. */
-export function launch(): Promise<void> {
-  return (launching ??= restoreSession().catch((error: unknown) => {
-    launching = undefined;
-    throw error;
-  }));
+/** Opens what the phone holds, unless it is open already. It needs no network. */
+export async function launch() {
+  if (!sessionStore.getState().launched) await restoreSession();
 }

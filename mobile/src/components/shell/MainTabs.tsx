@@ -1,9 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TABS, TabStrip } from './TabStrip';
 
 // Already so on phones. In a browser it takes the closed tabs out of the page, and so out of the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 export function MainTabs({ unreadChat = 0 }: { unreadChat?: number }) {
   return (

@@ -1,0 +1,3 @@
+export const getLocales = () => [
+  { languageTag: 'es-ES', languageCode: 'es', regionCode: 'ES', decimalSeparator: ',', digitGroupingSeparator: '.' },
+];

@@ -1,1 +1,34 @@
-export const delivery = {} as const;
+export const delivery = {
+  saved: 'Guardado en este teléfono',
+  sent: 'Enviado',
+  refused: 'No enviado',
+  waiting_one: '{{count}} cambio guardado en este teléfono, por enviar',
+  waiting_other: '{{count}} cambios guardados en este teléfono, por enviar',
+  offline: 'Sin conexión. Puedes seguir registrando.',
+  dismiss: 'Descartar: {{what}}',
+  upload: {
+    sending: 'Subiendo…',
+    waiting: 'Se subirá cuando haya conexión',
+    failed: 'No se pudo subir. Toca para reintentar.',
+  },
+  file: { meal: 'Foto de una comida', chat: 'Foto del chat', report: 'Informe' },
+  what: {
+    mealLog: '{{title}}, {{day}}: {{status}}',
+    choice: 'Cambio a {{title}}, {{day}}',
+    checkIn: 'Check-in del {{day}}: ánimo {{mood}}, energía {{energy}}, descanso {{rest}}',
+    water: 'Agua del {{day}}: {{amount}}',
+    waterUndo: 'Deshacer agua del {{day}}',
+    groceryCheck: 'Marca en la compra',
+    metricEntry: 'Medida del {{day}}: {{amount}}',
+    metricSetting: 'Ajuste de seguimiento',
+    message: 'Mensaje',
+    messagesRead: 'Aviso de lectura',
+    report: 'Informe del {{day}}',
+    reportRemoval: 'Eliminar un informe',
+  },
+  noCamera: {
+    title: 'No se puede usar la cámara',
+    text: 'Puedes darle permiso en los ajustes del teléfono, o elegir una foto que ya tengas.',
+    gallery: 'Elegir de la galería',
+  },
+} as const;

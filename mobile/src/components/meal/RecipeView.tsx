@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { MealOption } from '@miplan/domain/records';
+import { Picture } from '@/components/ui/Picture';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useSurfaces } from '@/components/ui/surfaces';
+import { Text } from '@/components/ui/Text';
+import { useRecipeById } from '@/hooks/useDayMeals';
+import { useLocalCopy } from '@/hooks/useLocalCopy';
+import { quantityText } from '@/i18n/quantity';
+import { corner, space, themedStyles } from '@/theme';
+
+export function RecipeHeading({ option, heading = 2 }: { option: MealOption; heading?: 1 | 2 }) {
+  const { t } = useTranslation('meal');
+  const styles = useStyles();
+  const photoUrl = useRecipeById(option.recipeId)?.photoUrl;
+  const photo = useLocalCopy(photoUrl);
+  return (
+    <>
+      {!!photoUrl && <Picture source={photo} label={t('photoOf', { title: option.title })} />}
+      <View style={styles.titles}>
+        <Text variant="title" heading={heading}>
+          {option.title}
+        </Text>
+        {option.alternativeId && <Text tone="muted">{t('insteadOf', { title: option.plannedTitle })}</Text>}
+      </View>
+    </>
+  );
+}
+
+export function RecipeBody({ recipeId }: { recipeId: string }) {
+  const { t } = useTranslation('meal');
+  const styles = useStyles();
+  const surfaces = useSurfaces();
+  const { ingredients = [], steps = [] } = useRecipeById(recipeId) ?? {};
+  return (
+    <>
+      {ingredients.length > 0 && <SectionTitle title={t('ingredients')} />}
+      {ingredients.map(({ name, qty, unit }, index) => (
+        <View key={index} accessible style={[surfaces.row, styles.ingredient]}>
+          <Text style={styles.name}>{name}</Text>
+          <Text tone="muted" tabular style={styles.amount}>
+            {quantityText(qty, unit)}
+          </Text>
+        </View>
+      ))}
+      {steps.length > 0 && <SectionTitle title={t('steps')} />}
+      {steps.map((text, index) => (
+        <View key={index} accessible style={styles.step}>
+          <Text variant="chip" tone="spruce" center tabular style={styles.number}>
+            {index + 1}
+          </Text>
+          <Text style={styles.instruction}>{text}</Text>
+        </View>
+      ))}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  titles: { gap: 2, paddingVertical: space.xs },
+  ingredient: { minHeight: 46, flexWrap: 'wrap', rowGap: 0, alignContent: 'center' },
+  name: { flexGrow: 1, flexShrink: 1 },
+  amount: { flexShrink: 1 },
+  step: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingVertical: space.xs },
+  number: {
+    minWidth: 28,
+    padding: space.xs,
+    borderRadius: corner.round,
+    overflow: 'hidden',
+    backgroundColor: colors.sage,
+  },
+  instruction: { flex: 1, paddingTop: 3 },
+}));

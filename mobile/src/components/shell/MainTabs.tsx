@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { WaitingLine } from '@/components/delivery/WaitingLine';
 import { TABS, TabStrip } from './TabStrip';
 
 // Already so on phones. In a browser it takes the closed tabs out of the page, and so out of the keyboard's reach.
@@ -11,7 +12,12 @@ export function MainTabs({ unreadChat = 0 }: { unreadChat?: number }) {
     <Tabs
       detachInactiveScreens
       screenOptions={{ headerShown: false }}
-      tabBar={(bar) => <TabStrip {...bar} unreadChat={unreadChat} />}
+      tabBar={(bar) => (
+        <>
+          <WaitingLine />
+          <TabStrip {...bar} unreadChat={unreadChat} />
+        </>
+      )}
     >
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />

@@ -11,7 +11,7 @@ export const delivery = {
     waiting: 'Se subirá cuando haya conexión',
     failed: 'No se pudo subir. Toca para reintentar.',
   },
-  file: { meal: 'Foto de una comida', chat: 'Foto del chat', report: 'Informe' },
+  mealPhoto: 'Foto de una comida',
   what: {
     mealLog: '{{title}}, {{day}}: {{status}}',
     choice: 'Cambio a {{title}}, {{day}}',

@@ -7,7 +7,6 @@ export const today = {
   dayToday: '{{day}}, hoy',
   dayLogged: '{{logged}} de {{count}} registradas',
   kcal: 'kcal',
-  dayTotal: 'Total del día: {{kcal}}',
   adherence: 'Adherencia',
   planned_one: '{{count}} comida prevista',
   planned_other: '{{count}} comidas previstas',

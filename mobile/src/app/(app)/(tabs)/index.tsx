@@ -1,7 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { TabPage } from '@/components/ui/TabPage';
-
-export default function TodayRoute() {
-  const { t } = useTranslation();
-  return <TabPage title={t('tabs.today')} />;
-}
+export { DayPage as default } from '@/components/today/DayPage';

@@ -18,6 +18,7 @@ export const LIMITS = {
   readDays: 366,
   alternativesPerMeal: 20,
   ingredientsPerRecipe: 60,
+  faults: 1000,
   waterEntryMl: { min: 1, max: 3000 },
   waterDayMl: 10_000,
   unsentWriteDays: 90,

@@ -22,6 +22,15 @@ const listField = <Item extends z.ZodMiniType>(item: Item, max: number) =>
     z.array(item).check(z.maxLength(max, `must have at most ${max} items`)),
   );
 
+/** Ends a list once it has more faults than a refusal names: a million of them would stall the server. */
+const untilTooFaulty = (item: z.ZodMiniType) =>
+  z.transform((list: unknown) => {
+    if (!Array.isArray(list)) return list;
+    let count = 0;
+    const last = list.findIndex((entry) => (count += item.safeParse(entry).error?.issues.length ?? 0) > LIMITS.faults);
+    return last < 0 ? list : list.slice(0, last + 1);
+  });
+
 const MAX_MEALS = LIMITS.planDays * SLOTS.length;
 const MAX_RECIPES = 5000;
 const MAX_EXERCISES = 100;
@@ -58,7 +67,7 @@ export const planFile = z.object({
   startDate: dayField,
   endDate: dayField,
   waterGoalMl: z._default(wholeField(1, LIMITS.waterDayMl), STANDARD_WATER_GOAL_ML),
-  recipes: listField(recipe, MAX_RECIPES),
+  recipes: z.pipe(untilTooFaulty(recipe), listField(recipe, MAX_RECIPES)),
   meals: listField(meal, MAX_MEALS),
 });
 export type PlanFile = z.infer<typeof planFile>;

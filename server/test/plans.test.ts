@@ -149,6 +149,20 @@ describe('revisions', () => {
     expect(recipes.find(({ id }) => id === before.recipeId).title).toBe('Lentejas estofadas');
   });
 
+  test('a log records the plan version that the patient saw', async () => {
+    const patient = await enrol({ plan: week() });
+    const lunch = await patient.meal(TODAY, 'lunch');
+    await patient.pro('PUT', '/plan', without(TOMORROW, 'snack'));
+    await patient.pro(
+      'PUT',
+      '/plan',
+      revised(TODAY, 'lunch', (meal) => (meal.kcal = 900)),
+    );
+    const kcalSeenIn = async (planVersion) =>
+      (await log(patient, lunch, { planVersion, alternativeId: null })).mealStates[0].log.kcal;
+    expect([await kcalSeenIn(1), await kcalSeenIn(2), await kcalSeenIn(3)]).toEqual([600, 600, 900]);
+  });
+
   test('a withdrawn choice falls back to the original, but can still be logged as it was seen', async () => {
     const patient = await enrol({ plan: week() });
     const lunch = await patient.meal(TODAY, 'lunch');

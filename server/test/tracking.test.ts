@@ -63,6 +63,14 @@ describe('water', () => {
     expect((await call('GET', '/water')).entries.map(({ ml }) => ml)).toEqual([3000, 3000, 3000, 1]);
   });
 
+  test('an undo that overtakes its entry still removes it', async () => {
+    const { write, call } = await enrol();
+    const clientId = randomUUID();
+    await write('POST', '/water/undo', { entryClientId: clientId });
+    expect((await write('POST', '/water', { clientId, ml: 250 })).water).toMatchObject([{ undone: true }]);
+    expect(await call('GET', '/water')).toEqual({ entries: [] });
+  });
+
   test('the cap holds under concurrent writes', async () => {
     const { write } = await enrol();
     const tries = await Promise.allSettled(Array.from({ length: 30 }, () => write('POST', '/water', { ml: 500 })));

@@ -138,8 +138,15 @@ export async function chatSocket(api: Api, services: Services): Promise<void> {
       '`POST /messages` and `POST /messages/read`, or `ping`. The server sends `ready`, `ack`, `message`, `read`, ' +
       '`error` and `pong`.',
   };
-  api.get('/chat', { websocket: true, config: openTo('public'), schema }, (socket, request) => {
-    watchPulse(socket);
-    converse(services, listeners, socket, request.log);
+  api.route({
+    method: 'GET',
+    url: '/chat',
+    config: openTo('public'),
+    schema,
+    handler: () => Promise.reject(new Refusal('invalid_input', 'This path is a WebSocket; ask for an upgrade')),
+    wsHandler(socket, request) {
+      watchPulse(socket);
+      converse(services, listeners, socket, request.log);
+    },
   });
 }

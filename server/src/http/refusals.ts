@@ -1,11 +1,10 @@
 import { ERROR_STATUS, type ErrorCode } from '@miplan/domain/errors';
+import { LIMITS } from '@miplan/domain/limits';
 import { faultsOf, type Fault } from '@miplan/domain/planFile';
 import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 
 z.config(z.locales.en());
-
-const FAULTS_IN_MESSAGE = 1000;
 
 export class Refusal extends Error {
   readonly status: number;
@@ -29,9 +28,9 @@ export const notFound = (thing: string) => new Refusal('not_found', `There is no
 export const noCareLink = () => new Refusal('no_care_link', 'This account has no active care link');
 
 export function faultRefusal(code: ErrorCode, faults: Fault[]): Refusal {
-  const named = faults.slice(0, FAULTS_IN_MESSAGE);
+  const named = faults.slice(0, LIMITS.faults);
   const lines = named.map(({ place, message }) => (place ? `${place}: ${message}` : message));
-  if (faults.length > named.length) lines.push(`and ${faults.length - named.length} more`);
+  if (faults.length > named.length) lines.push(`and at least ${faults.length - named.length} more`);
   return new Refusal(code, lines.join('\n'), { faults: named });
 }
 

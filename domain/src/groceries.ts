@@ -3,7 +3,7 @@ import type { DayMeal } from './meals';
 import { AISLES, type Aisle, type GroceryCheck, type Ingredient, type Recipe } from './records';
 import { dictionaryKey, plainSpelling, tidySpaces } from './spelling';
 import { mealsOn, recipeIn, type Tables } from './tables';
-import { measuredQty, roundAmount, unitKey } from './units';
+import { measuredQty, unitKey } from './units';
 
 export const SHOPPING_SPANS = [3, 7] as const;
 export type ShoppingSpan = (typeof SHOPPING_SPANS)[number];
@@ -71,7 +71,10 @@ function itemsNeeded(tables: PlanTables, range: DayRange) {
     .flatMap((meal) => itemsOf(recipeIn(tables, meal.chosen.recipeId)).map((item) => ({ meal, item })));
 }
 
-const sumOf = (needs: readonly Need[]) => needs.reduce((sum, { qty }) => sum + (qty ?? 0), 0);
+/** 0.1 + 0.2 is 0.3. */
+const exact = (qty: number) => Math.round(qty * 1e6) / 1e6;
+
+const sumOf = (needs: readonly Need[]) => exact(needs.reduce((sum, { qty }) => sum + (qty ?? 0), 0));
 
 function addNeed(needs: Need[], meal: DayMeal, qty: number | null) {
   const last = needs.at(-1);
@@ -99,7 +102,7 @@ export function groceriesByAisle(tables: PlanTables, range: DayRange): AisleLine
   for (const { meal, item } of itemsNeeded(tables, before)) {
     byKey.get(item.key)?.earlierNeeds.push({ meal, qty: item.qty });
   }
-  const summed = [...byKey.values()].map((line) => ({ ...line, qty: line.qty && roundAmount(sumOf(line.needs)) }));
+  const summed = [...byKey.values()].map((line) => ({ ...line, qty: line.qty && sumOf(line.needs) }));
   const lines = inDictionaryOrder(summed);
   return AISLES.map((aisle) => ({ aisle, lines: lines.filter((line) => line.aisle === aisle) })).filter(
     (group) => group.lines.length > 0,
@@ -107,9 +110,6 @@ export function groceriesByAisle(tables: PlanTables, range: DayRange): AisleLine
 }
 
 const stillCounts = (check: GroceryCheck, today: Day) => check.haveAtHome && today <= check.rangeEnd;
-
-/** Lines are rounded to two decimals, so the same need can differ by this much from one day to the next. */
-const ROUNDING = 0.01 + 1e-9;
 
 export interface Stock {
   ticked: boolean;
@@ -121,9 +121,9 @@ export interface Stock {
 export function stockOf(line: GroceryLine, check: GroceryCheck | undefined, today: Day): Stock {
   if (!check || !stillCounts(check, today)) return { ticked: false, partAtHome: null };
   if (line.qty === null || check.qty === null) return { ticked: true, partAtHome: null };
-  const left = check.qty - sumOf(line.earlierNeeds.filter(({ meal }) => meal.date >= check.rangeStart));
-  if (line.qty <= left + ROUNDING) return { ticked: true, partAtHome: null };
-  return { ticked: false, partAtHome: left > ROUNDING ? roundAmount(left) : null };
+  const left = exact(check.qty - sumOf(line.earlierNeeds.filter(({ meal }) => meal.date >= check.rangeStart)));
+  if (line.qty <= left) return { ticked: true, partAtHome: null };
+  return { ticked: false, partAtHome: left > 0 ? left : null };
 }
 
 /** The plain spellings of the ingredients that are ticked, in whatever unit. */

@@ -1,1 +1,37 @@
-export const grocery = {} as const;
+export const grocery = {
+  span: 'Días de la lista',
+  days: '{{count}} días',
+  oneDay: 'Para hoy, {{day}}',
+  range: 'Del {{from}} al {{to}}',
+  planEnds: 'Tu plan termina el {{day}}.',
+  atHome: '{{ticked}} de {{total}} en casa',
+  atHomeMeter: 'Lo que ya tienes en casa',
+  hint: 'Marca lo que ya tienes',
+  partAtHome: '{{amount}} · ya tienes {{part}}',
+  needs: 'Ver en qué comidas: {{item}}',
+  need: '{{day}} · {{slot}}',
+  share: 'Compartir',
+  shared: {
+    title: 'Lista de la compra',
+    partAtHome: '{{amount}} (ya hay {{part}} en casa)',
+    nothing: 'Ya tienes todo lo de estos días.',
+    copied: 'Lista copiada. Pégala donde quieras.',
+    failed: 'No se pudo compartir la lista. Inténtalo de nuevo.',
+  },
+  aisles: {
+    produce: 'Frutas y verduras',
+    dairy: 'Lácteos y huevos',
+    meat_fish: 'Carne y pescado',
+    bakery: 'Panadería',
+    pantry: 'Despensa',
+    frozen: 'Congelados',
+    drinks: 'Bebidas',
+    other: 'Otros',
+  },
+  empty: {
+    noPlan: { title: 'Aún no hay lista', text: 'Aparecerá cuando tu nutricionista publique tu plan.' },
+    ended: { title: 'Tu plan ha terminado', text: 'La lista volverá cuando tu nutricionista publique el siguiente.' },
+    noMeals: { title: 'Nada que comprar', text: 'Tu plan no tiene ingredientes para estos días.' },
+    offline: { title: 'Sin conexión', text: 'Conéctate una vez para traer tu plan. Después funciona sin señal.' },
+  },
+} as const;

@@ -1,7 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { TabPage } from '@/components/ui/TabPage';
-
-export default function GroceryRoute() {
-  const { t } = useTranslation();
-  return <TabPage title={t('tabs.grocery')} />;
-}
+export { GroceryPage as default } from '@/components/grocery/GroceryPage';

@@ -1,0 +1,6 @@
+import { OptionsPage } from '@/components/alternatives/OptionsPage';
+import { WithMeal } from '@/components/alternatives/WithMeal';
+
+export default function OptionsRoute() {
+  return <WithMeal page={OptionsPage} />;
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { isEaten } from '@miplan/domain/meals';
+import { isChosen, type Swap } from '@miplan/domain/swapping';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useCurrentDay } from '@/hooks/useCurrentDay';
+import type { SwapFlow } from '@/hooks/useSwapFlow';
+import { space, TOUCH_TARGET } from '@/theme';
+
+interface Props extends Swap {
+  flow: SwapFlow;
+  compact?: boolean;
+}
+
+export function OptionActions({ meal, option, flow, compact }: Props) {
+  const { t } = useTranslation('alternatives');
+  const today = useCurrentDay();
+  const chosen = isChosen(meal, option);
+  const eaten = chosen && isEaten(meal.status);
+  const button = (action: 'ate' | 'choose' | 'backToOriginal') => ({
+    label: t(action),
+    spokenLabel: t('about', { label: t(action), subject: option.title }),
+    style: styles.half,
+    compact,
+  });
+  return (
+    <View style={styles.actions}>
+      {meal.date <= today && !eaten && <Button {...button('ate')} variant="soft" onPress={() => flow.eat(option)} />}
+      {chosen ? (
+        <View style={[styles.half, styles.mark]}>
+          <Icon name="checkmark-circle" />
+          <Text variant="chip" tone="spruce">
+            {t(eaten ? 'eaten' : 'chosen')}
+          </Text>
+        </View>
+      ) : (
+        <Button {...button(option.alternativeId ? 'choose' : 'backToOriginal')} onPress={() => flow.choose(option)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  mark: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+});

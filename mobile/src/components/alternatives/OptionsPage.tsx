@@ -1,0 +1,96 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { searchDish } from '@miplan/domain/dishes';
+import type { DayMeal } from '@miplan/domain/meals';
+import { isChosen, OPTIONS_WITHOUT_SEARCH } from '@miplan/domain/swapping';
+import { recipeIn } from '@miplan/domain/tables';
+import { Banner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { goBack } from '@/components/ui/goBack';
+import { InputField } from '@/components/ui/InputField';
+import { StackPage } from '@/components/ui/StackPage';
+import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { useNamesAtHome } from '@/hooks/useGroceries';
+import { useLastEaten, useMealOptions } from '@/hooks/useMealOptions';
+import { useTable } from '@/hooks/useRecords';
+import { useSwapFlow } from '@/hooks/useSwapFlow';
+import { mealOnText } from '@/i18n/optionText';
+import { space } from '@/theme';
+import { AskInChat } from './AskInChat';
+import { CorrectionDialog } from './CorrectionDialog';
+import { OptionCard } from './OptionCard';
+import { optionSlug } from './paths';
+import { RepeatPage } from './RepeatPage';
+import { WithdrawnNotice } from './WithdrawnNotice';
+
+/** About a screenful: the rest is drawn right after it. */
+const CARDS_DRAWN_FIRST = 5;
+
+export function OptionsPage({ meal }: { meal: DayMeal }) {
+  const { t } = useTranslation('alternatives');
+  const today = useCurrentDay();
+  const recipes = useTable('recipes');
+  const options = useMealOptions(meal);
+  const atHome = useNamesAtHome();
+  const lastEaten = useLastEaten(meal);
+  const flow = useSwapFlow(meal, goBack);
+  const [typed, setTyped] = useState('');
+  const cardCount = useDeferredValue(Infinity, CARDS_DRAWN_FIRST);
+  if (flow.offer) return <RepeatPage offer={flow.offer} onDecline={goBack} />;
+
+  const canSearch = options.length > OPTIONS_WITHOUT_SEARCH;
+  const query = canSearch ? typed.trim() : '';
+  const shown = options.flatMap((option) => {
+    const found = searchDish(recipeIn({ recipes }, option.recipeId), query);
+    return found ? [{ option, found }] : [];
+  });
+
+  return (
+    <StackPage title={t('title')} subtitle={mealOnText(meal, today)}>
+      <WithdrawnNotice meal={meal} />
+      {!options.some((option) => isChosen(meal, option)) && (
+        <Banner
+          icon="checkmark-circle-outline"
+          text={t('withdrawn.logged', { title: meal.chosen.title })}
+          detail={t('withdrawn.loggedDetail')}
+        />
+      )}
+      {canSearch && (
+        <InputField
+          label={t('search.label')}
+          placeholder={t('search.label')}
+          hideLabel
+          icon="search"
+          enterKeyHint="search"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          value={typed}
+          onChangeText={setTyped}
+        />
+      )}
+      {shown.length > 0 ? (
+        <View role="list" style={styles.list}>
+          {shown.slice(0, cardCount).map(({ option, found }) => (
+            <OptionCard
+              key={optionSlug(option)}
+              {...{ meal, option, flow, atHome, found }}
+              lastEaten={lastEaten.get(option.title)}
+            />
+          ))}
+        </View>
+      ) : (
+        <EmptyState
+          drawing="basket"
+          title={t('search.nothing')}
+          text={t('search.nothingText', { query })}
+          action={{ label: t('search.clear'), onPress: () => setTyped('') }}
+        />
+      )}
+      <AskInChat meal={meal} />
+      <CorrectionDialog question={flow.question} />
+    </StackPage>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.sm, marginBottom: space.sm } });

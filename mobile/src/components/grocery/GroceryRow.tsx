@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { DayRange } from '@miplan/domain/days';
+import { stockOf, type GroceryLine } from '@miplan/domain/groceries';
+import { WHOLE } from '@miplan/domain/tables';
+import { CheckRow } from '@/components/ui/CheckRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { tickLine } from '@/hooks/useGroceries';
+import { useRow } from '@/hooks/useRecords';
+import { relativeDay, sentenceCase, slotName, weekdayAndNumber } from '@/i18n/format';
+import { lineAmountText } from '@/i18n/groceryText';
+import { quantityText } from '@/i18n/quantity';
+import { corner, space, themedStyles } from '@/theme';
+
+interface Props {
+  line: GroceryLine;
+  range: DayRange;
+}
+
+function MealsInNeed({ line, range }: Props) {
+  const { t } = useTranslation('grocery');
+  const styles = useStyles();
+  return (
+    <View role="list" style={styles.needs}>
+      {line.needs.map(({ meal, qty }) => (
+        <View key={meal.id} role="listitem" accessible style={styles.need}>
+          <View style={styles.meal}>
+            <Text variant="label">{meal.chosen.title}</Text>
+            <Text variant="caption" tone="muted">
+              {t('need', {
+                day: sentenceCase(relativeDay(meal.date, range.from, weekdayAndNumber)),
+                slot: slotName(meal.prescribed.slot),
+              })}
+            </Text>
+          </View>
+          <Text variant="caption" tone="muted" tabular style={styles.amount}>
+            {quantityText(qty, line.unit)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Reads its own tick, so that ticking redraws one row. */
+export function GroceryRow({ line, range }: Props) {
+  const { t } = useTranslation('grocery');
+  const [expanded, setExpanded] = useState(false);
+  const stock = stockOf(line, useRow('groceryChecks', WHOLE, line.key), range.from);
+  const name = sentenceCase(line.name);
+  return (
+    <>
+      <CheckRow
+        label={name}
+        hint={lineAmountText(line, stock)}
+        checked={stock.ticked}
+        onChange={(ticked) => void tickLine(line, range, ticked)}
+        strike
+        accessory={
+          <IconButton
+            icon={expanded ? 'chevron-up' : 'chevron-down'}
+            label={t('needs', { item: name })}
+            aria-expanded={expanded}
+            variant="bare"
+            tone="muted"
+            onPress={() => setExpanded(!expanded)}
+          />
+        }
+      />
+      {expanded && <MealsInNeed line={line} range={range} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  needs: {
+    gap: space.sm,
+    marginTop: -space.sm,
+    marginHorizontal: space.md,
+    padding: space.md,
+    borderBottomLeftRadius: corner.control,
+    borderBottomRightRadius: corner.control,
+    backgroundColor: colors.inset,
+  },
+  need: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  meal: { flex: 1 },
+  amount: { maxWidth: '40%' },
+}));

@@ -1,0 +1,24 @@
+import type { Day } from '@miplan/domain/days';
+import { listOptions, originalOption, type DayMeal } from '@miplan/domain/meals';
+import type { MealOption } from '@miplan/domain/records';
+import { lastEatenByTitle } from '@miplan/domain/swapping';
+import { titlesIn } from '@miplan/domain/tables';
+import { choiceIntent } from '@/services/mealLogging';
+import { submit } from '@/services/submit';
+import { savedOrTold } from './actions';
+import { useTable } from './useRecords';
+
+export function useMealOptions({ prescribed }: DayMeal): MealOption[] {
+  return listOptions(prescribed, titlesIn({ recipes: useTable('recipes') }));
+}
+
+export function useOriginalOption({ prescribed }: DayMeal): MealOption {
+  return originalOption(prescribed, titlesIn({ recipes: useTable('recipes') }));
+}
+
+export function useLastEaten({ id }: DayMeal): ReadonlyMap<string, Day> {
+  return lastEatenByTitle(useTable('mealStates'), id);
+}
+
+/** Choosing the original, which the meal has already returned to, clears the notice on every phone. */
+export const dismissWithdrawal = (meal: DayMeal) => savedOrTold(submit(choiceIntent(meal, meal.chosen)));

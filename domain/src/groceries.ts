@@ -111,6 +111,9 @@ export function groceriesByAisle(tables: PlanTables, range: DayRange): AisleLine
 
 const stillCounts = (check: GroceryCheck, today: Day) => check.haveAtHome && today <= check.rangeEnd;
 
+/** Less than this is left by rounding, not by a meal. */
+const CRUMB = 1e-4;
+
 export interface Stock {
   ticked: boolean;
   /** How much of an unticked line is already at home. */
@@ -122,8 +125,8 @@ export function stockOf(line: GroceryLine, check: GroceryCheck | undefined, toda
   if (!check || !stillCounts(check, today)) return { ticked: false, partAtHome: null };
   if (line.qty === null || check.qty === null) return { ticked: true, partAtHome: null };
   const left = exact(check.qty - sumOf(line.earlierNeeds.filter(({ meal }) => meal.date >= check.rangeStart)));
-  if (line.qty <= left) return { ticked: true, partAtHome: null };
-  return { ticked: false, partAtHome: left > 0 ? left : null };
+  if (line.qty <= left + CRUMB) return { ticked: true, partAtHome: null };
+  return { ticked: false, partAtHome: left > CRUMB ? left : null };
 }
 
 /** The plain spellings of the ingredients that are ticked, in whatever unit. */

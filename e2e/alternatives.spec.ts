@@ -34,7 +34,9 @@ test('a comparison leads to a repeated swap, which one undo reverts', async ({ p
   const plan = samplePlan({ from: phoneToday(), days: 3 });
   const patient = await clinic.enrol({ plan });
   const lunches = async () =>
-    (await clinic.record(patient.careLinkId, plan.startDate, plan.endDate)).days.map((day) => day.meals[1].chosen.title);
+    (await clinic.record(patient.careLinkId, plan.startDate, plan.endDate)).days.map(
+      (day) => day.meals[1].chosen.title,
+    );
   await signIn(page, patient);
   await page.getByRole('button', LUNCH_CHIP).click();
   await page.getByRole('button', { name: /^Pollo con arroz, / }).click();

@@ -23,7 +23,8 @@ const SALAD = 'Ensalada de garbanzos';
 
 const day = (offset) => shiftDay(today(), offset);
 const shown = async (text) => expect((await screen.findAllByText(text)).length).toBeGreaterThan(0);
-const cards = () => screen.getAllByHintText('Ver y comparar').map(({ props }) => props.accessibilityLabel.replaceAll('\u00A0', ' '));
+const cards = () =>
+  screen.getAllByHintText('Ver y comparar').map(({ props }) => props.accessibilityLabel.replaceAll('\u00A0', ' '));
 
 async function enrol(plan = samplePlan({ from: today(), days: 1 })) {
   const clinic = await newClinic();
@@ -39,12 +40,20 @@ async function enrol(plan = samplePlan({ from: today(), days: 1 })) {
     pathOf: (page, offset = 0) => `/${page}/${day(offset)}/${lunch(offset).id}`,
     serverHas: (...expected) => waitFor(async () => expect(await lunches()).toMatchObject(expected)),
     log: (offset, fields) =>
-      patient.write('POST', '/meal-logs', { plannedMealId: lunch(offset).id, planVersion: 1, status: 'done', ...fields }),
+      patient.write('POST', '/meal-logs', {
+        plannedMealId: lunch(offset).id,
+        planVersion: 1,
+        status: 'done',
+        ...fields,
+      }),
     chickenId: (offset) => lunch(offset).alternatives[0].id,
     withdrawChicken: () =>
       clinic.publish(patient.careLinkId, {
         ...plan,
-        meals: plan.meals.map((meal) => ({ ...meal, alternatives: meal.alternatives.filter(({ recipe }) => recipe !== 'pollo') })),
+        meals: plan.meals.map((meal) => ({
+          ...meal,
+          alternatives: meal.alternatives.filter(({ recipe }) => recipe !== 'pollo'),
+        })),
       }),
   };
 }
@@ -168,7 +177,8 @@ test('undoing a swap takes away the offer to repeat it', async () => {
 test('a long list is searched by dish or ingredient, ignoring accents', async () => {
   const { open, pathOf } = await enrol(samplePlan({ from: today(), days: 1, alternatives: 6 }));
   await open(pathOf('alternativas'));
-  const search = async (text) => fireEvent.changeText(await screen.findByLabelText('Buscar por plato o ingrediente'), text);
+  const search = async (text) =>
+    fireEvent.changeText(await screen.findByLabelText('Buscar por plato o ingrediente'), text);
   await search('OPCION 6');
   expect(cards()).toEqual([expect.stringMatching(/^Opción 6/)]);
   await search('pepino');

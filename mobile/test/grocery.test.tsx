@@ -44,9 +44,23 @@ test('acceptance 6: oats twice at 40 g make one pantry line of 80 g, which is no
 test('amounts are summed across spellings, and different units and names stay apart', async () => {
   const plan = samplePlan({ from: today(), days: 1, alternatives: 0 });
   const items = [
-    [['Leche', 0.1, 'l'], ['Avena', 40, 'g'], ['Tomate', 200, 'g'], ['Jamón', 30, 'g'], ['Sal', null, 'g']],
-    [['Leche', 0.2, 'L'], ['avena ', 40, 'gramos'], ['Tomate', 1, 'unidad'], ['Jamón serrano', 20, 'g']],
-    [['Sal', 0, ''], ['Miel', 1, 'cda.']],
+    [
+      ['Leche', 0.1, 'l'],
+      ['Avena', 40, 'g'],
+      ['Tomate', 200, 'g'],
+      ['Jamón', 30, 'g'],
+      ['Sal', null, 'g'],
+    ],
+    [
+      ['Leche', 0.2, 'L'],
+      ['avena ', 40, 'gramos'],
+      ['Tomate', 1, 'unidad'],
+      ['Jamón serrano', 20, 'g'],
+    ],
+    [
+      ['Sal', 0, ''],
+      ['Miel', 1, 'cda.'],
+    ],
     [['Miel', 1, 'cucharada']],
   ];
   plan.recipes.forEach((recipe, index) => {

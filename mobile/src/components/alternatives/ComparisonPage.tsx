@@ -47,6 +47,7 @@ function Figures({ meal, option }: Swap) {
 }
 
 export function ComparisonPage({ meal }: { meal: DayMeal }) {
+  const { t } = useTranslation('alternatives');
   const slug = useLocalSearchParams<{ option: string }>().option;
   const today = useCurrentDay();
   const option = useMealOptions(meal).find((candidate) => optionSlug(candidate) === slug);
@@ -59,6 +60,7 @@ export function ComparisonPage({ meal }: { meal: DayMeal }) {
   const other = option.alternativeId ? original : meal.chosen;
   return (
     <StackPage
+      title={t(option.alternativeId ? 'alternative' : 'original')}
       subtitle={mealOnText(meal, today)}
       back={optionsPath(meal)}
       footer={<OptionActions meal={meal} option={option} flow={flow} />}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isEaten } from '@miplan/domain/meals';
 import { isChosen, type Swap } from '@miplan/domain/swapping';
 import { Button } from '@/components/ui/Button';
@@ -19,17 +19,19 @@ export function OptionActions({ meal, option, flow, compact }: Props) {
   const today = useCurrentDay();
   const chosen = isChosen(meal, option);
   const eaten = chosen && isEaten(meal.status);
+  // Side by side in equal halves, and one under the other when the text is large.
+  const share = { flexGrow: 1, flexBasis: 120 * useWindowDimensions().fontScale, maxWidth: '100%' } as const;
   const button = (action: 'ate' | 'choose' | 'backToOriginal') => ({
     label: t(action),
     spokenLabel: t('about', { label: t(action), subject: option.title }),
-    style: styles.half,
+    style: share,
     compact,
   });
   return (
     <View style={styles.actions}>
       {meal.date <= today && !eaten && <Button {...button('ate')} variant="soft" onPress={() => flow.eat(option)} />}
       {chosen ? (
-        <View style={[styles.half, styles.mark]}>
+        <View style={[share, styles.mark]}>
           <Icon name="checkmark-circle" />
           <Text variant="chip" tone="spruce">
             {t(eaten ? 'eaten' : 'chosen')}
@@ -44,6 +46,5 @@ export function OptionActions({ meal, option, flow, compact }: Props) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   mark: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
 });

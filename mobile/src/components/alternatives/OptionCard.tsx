@@ -50,21 +50,23 @@ export function OptionCard({ meal, option, flow, atHome, lastEaten, found }: Pro
         onPress={() => openComparison(meal, option)}
         style={styles.summary}
       >
-        <DishPicture recipeId={option.recipeId} size={88} />
-        <View style={styles.words}>
-          <Text variant="strong">{option.title}</Text>
-          <Text variant="caption" tone="muted">
-            {option.portionText}
-          </Text>
-          <View style={styles.figures}>
-            <Text variant="chip" tabular>
-              {kcalText(option.kcal)}
+        <View style={styles.dish}>
+          <DishPicture recipeId={option.recipeId} size={80} />
+          <View style={styles.words}>
+            <Text variant="strong">{option.title}</Text>
+            <Text variant="caption" tone="muted">
+              {option.portionText}
             </Text>
-            <Chip label={tag} tint="neutral" />
+            <View style={styles.figures}>
+              <Text variant="chip" tabular>
+                {kcalText(option.kcal)}
+              </Text>
+              <Chip label={tag} tint="neutral" />
+            </View>
           </View>
-          <OptionFacts facts={facts} />
+          <Icon name="chevron-forward" size={18} tone="muted" />
         </View>
-        <Icon name="chevron-forward" size={18} tone="muted" />
+        <OptionFacts facts={facts} />
       </Tappable>
       <OptionActions meal={meal} option={option} flow={flow} compact />
     </Card>
@@ -72,9 +74,10 @@ export function OptionCard({ meal, option, flow, atHome, lastEaten, found }: Pro
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { padding: space.md, gap: space.md },
+  card: { padding: space.md, gap: 10 },
   chosen: { borderColor: colors.spruce, boxShadow: `0 0 0 1px ${colors.spruce}` },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: corner.control },
+  summary: { gap: space.sm, borderRadius: corner.control },
+  dish: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: 2, marginRight: -space.sm },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 }));

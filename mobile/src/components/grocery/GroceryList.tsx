@@ -28,7 +28,9 @@ interface ListProps {
 function ShareButton({ range, aisles }: ListProps) {
   const { t } = useTranslation('grocery');
   const stock = useStock();
-  return <Button label={t('share')} icon="share-outline" compact onPress={() => shareGroceries(range, aisles, stock)} />;
+  return (
+    <Button label={t('share')} icon="share-outline" compact onPress={() => shareGroceries(range, aisles, stock)} />
+  );
 }
 
 function HomeTally({ aisles }: Pick<ListProps, 'aisles'>) {

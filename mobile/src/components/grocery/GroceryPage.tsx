@@ -21,7 +21,9 @@ function NoList({ hasPlan }: { hasPlan: boolean }) {
   }
   if (isConnected) return <LoadingState />;
   const retry = { label: t('common:retry'), onPress: refreshRecords };
-  return <EmptyState drawing="offline" title={t('empty.offline.title')} text={t('empty.offline.text')} action={retry} />;
+  return (
+    <EmptyState drawing="offline" title={t('empty.offline.title')} text={t('empty.offline.text')} action={retry} />
+  );
 }
 
 export function GroceryPage() {

@@ -1,6 +1,10 @@
+import { measuredQty, roundAmount, unitAfter } from '@miplan/domain/units';
 import { i18n } from '.';
 import { amountText } from './format';
 
-/** A missing or zero quantity has no number. */
-export const quantityText = (qty: number | null, unit: string): string =>
-  qty ? amountText(qty, unit).trim() : i18n.t('toTaste', { ns: 'meal' });
+/** 2 cucharadas. A missing or zero quantity has no number. */
+export function quantityText(qty: number | null, unit: string): string {
+  const measured = measuredQty({ qty, unit });
+  if (measured === null) return i18n.t('toTaste', { ns: 'meal' });
+  return amountText(roundAmount(measured), unitAfter(measured, unit)).trim();
+}

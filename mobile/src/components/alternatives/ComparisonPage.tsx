@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { DayMeal } from '@miplan/domain/meals';
 import { dayKcalWith, isChosen, type Swap } from '@miplan/domain/swapping';
 import { RecipeBody, RecipeHeading } from '@/components/meal/RecipeView';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FigureStrip } from '@/components/ui/FigureStrip';
+import { goBack } from '@/components/ui/goBack';
 import { StackPage } from '@/components/ui/StackPage';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { useDayMeals } from '@/hooks/useDayMeals';
@@ -17,7 +19,6 @@ import { OptionActions } from './OptionActions';
 import { OptionFacts, type Fact } from './OptionFacts';
 import { closeComparison, optionSlug, optionsPath } from './paths';
 import { RepeatPage } from './RepeatPage';
-import { GonePage } from './WithMeal';
 
 function Figures({ meal, option }: Swap) {
   const { t } = useTranslation('alternatives');
@@ -46,6 +47,17 @@ function Figures({ meal, option }: Swap) {
   );
 }
 
+function MissingOption({ meal }: { meal: DayMeal }) {
+  const { t } = useTranslation('alternatives');
+  const list = optionsPath(meal);
+  const toList = { label: t('gone.action'), onPress: () => goBack(list) };
+  return (
+    <StackPage back={list}>
+      <EmptyState drawing="noPlan" heading={1} title={t('gone.title')} action={toList} />
+    </StackPage>
+  );
+}
+
 export function ComparisonPage({ meal }: { meal: DayMeal }) {
   const { t } = useTranslation('alternatives');
   const slug = useLocalSearchParams<{ option: string }>().option;
@@ -54,7 +66,7 @@ export function ComparisonPage({ meal }: { meal: DayMeal }) {
   const original = useOriginalOption(meal);
   const flow = useSwapFlow(meal, closeComparison);
   if (flow.offer) return <RepeatPage offer={flow.offer} onDecline={closeComparison} />;
-  if (!option) return <GonePage what="option" />;
+  if (!option) return <MissingOption meal={meal} />;
 
   // An alternative is compared with the original, and the original with what has replaced it.
   const other = option.alternativeId ? original : meal.chosen;

@@ -81,10 +81,5 @@ export const alternatives = {
     logged: 'Registraste {{title}}',
     loggedDetail: 'Ya no está entre las opciones de esta comida. Tu registro se conserva.',
   },
-  gone: {
-    meal: 'Esta comida ya no está en tu plan',
-    option: 'Esta opción ya no está en tu plan',
-    text: 'Puede que tu nutricionista lo haya actualizado.',
-    back: 'Volver a mi plan',
-  },
+  gone: { title: 'Esta opción ya no está en tu plan', action: 'Ver las alternativas' },
 } as const;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '@/device/keyboard';
@@ -11,19 +11,35 @@ interface Props {
   children: ReactNode;
 }
 
+/** Lets an overlay hide the one that it opens over from screen readers. */
+const CoverParent = createContext((_isCovered: boolean) => {});
+
 /** Dims the page and holds the focus. Escape, the back button and a tap outside close it. */
 export function Overlay({ label, onClose, place, children }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const coverParent = use(CoverParent);
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(() => {
+    coverParent(true);
+    return () => coverParent(false);
+  }, [coverParent]);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      aria-hidden={isCovered}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <View style={styles.scrim}>
         <AboveKeyboard>
           <View
             onAccessibilityEscape={onClose}
             style={[styles.stage, { justifyContent: place, paddingTop: top + space.xl }]}
           >
-            {children}
+            <CoverParent value={setIsCovered}>{children}</CoverParent>
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[StyleSheet.absoluteFill, styles.outside]} />
           </View>
         </AboveKeyboard>

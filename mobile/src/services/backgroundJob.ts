@@ -22,12 +22,14 @@ export function backgroundJob(pass: () => Promise<Failure | null>): BackgroundJo
   let next: Promise<Failure | null> | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
+  let mayRetry = true;
 
   async function runPass() {
     clearTimeout(timer);
+    mayRetry = true;
     const failure = await pass().catch(() => STORAGE_FAILED);
     failures = failure ? failures + 1 : 0;
-    if (failure?.outcome === 'unavailable') {
+    if (mayRetry && failure?.outcome === 'unavailable') {
       timer = setTimeout(run, Math.max(pauseAfter(failures), failure.retryAfterMs ?? 0));
     }
     running = null;
@@ -42,5 +44,10 @@ export function backgroundJob(pass: () => Promise<Failure | null>): BackgroundJo
     }));
   }
 
-  return { run, cancelRetry: () => clearTimeout(timer) };
+  function cancelRetry() {
+    mayRetry = false;
+    clearTimeout(timer);
+  }
+
+  return { run, cancelRetry };
 }

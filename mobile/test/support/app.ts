@@ -15,10 +15,11 @@ import { hideToast } from '@/stores/toast';
 import { openClinic } from '../../../testing/clinic';
 import { hardware, newHardware } from './hardware';
 import { server, setOnline } from './network';
+import { resetPhoneClock, setPhoneClock } from './phoneClock';
 
 export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 export { samplePlan } from '../../../testing/plans';
-export { hardware, server };
+export { hardware, server, setPhoneClock };
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -75,19 +76,6 @@ export async function press(name, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
-const RealDate = Date;
-
-/** Moves the phone's clock, which goes on running from there. Timers stay real. */
-export function setPhoneClock(date) {
-  const shift = date.getTime() - RealDate.now();
-  globalThis.Date = class extends RealDate {
-    constructor(...given) {
-      super(...(given.length ? given : [RealDate.now() + shift]));
-    }
-    static now = () => RealDate.now() + shift;
-  };
-}
-
 // The app's stores change when the server answers, outside any act().
 const logError = console.error;
 console.error = (message, ...rest) => void (/not wrapped in act/.test(message) || logError(message, ...rest));
@@ -95,6 +83,6 @@ console.error = (message, ...rest) => void (/not wrapped in act/.test(message) |
 afterEach(() => {
   killApp();
   setOnline(false);
-  globalThis.Date = RealDate;
+  resetPhoneClock();
   Object.assign(hardware, newHardware());
 });

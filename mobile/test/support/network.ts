@@ -21,7 +21,9 @@ async function testFetch(url, init = {}) {
   const phone = phones.get(address);
   if (!phone) throw new Error(`A request left for another host: ${url}`);
   if (!phone.online) throw new TypeError('Network request failed');
-  const aborted = new Promise((_, reject) => init.signal?.addEventListener('abort', () => reject(new Error('Aborted'))));
+  const aborted = new Promise((_, reject) =>
+    init.signal?.addEventListener('abort', () => reject(new Error('Aborted'))),
+  );
   const send = () => node.fetch(server.url + path, { ...init, signal: undefined });
   return Promise.race([phone.intercept({ method: init.method ?? 'GET', path }, send), aborted]);
 }

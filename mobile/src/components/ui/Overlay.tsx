@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '@/device/keyboard';
 import { space, themedStyles } from '@/theme';
@@ -11,7 +11,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Lets an overlay hide the one that it opens over from screen readers. */
+/** Lets an overlay hide the one that it opens over from a browser's screen reader, as phones do by themselves. */
 const CoverParent = createContext((_isCovered: boolean) => {});
 
 /** Dims the page and holds the focus. Escape, the back button and a tap outside close it. */
@@ -26,7 +26,7 @@ export function Overlay({ label, onClose, place, children }: Props) {
   }, [coverParent]);
   return (
     <Modal
-      aria-hidden={isCovered}
+      aria-hidden={isCovered && Platform.OS === 'web'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,5 +1,5 @@
 import { getMockContext } from 'expo-router/testing-library';
-import { act, cleanup, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { createElement } from 'react';
 import { AppState } from 'react-native';
@@ -34,9 +34,13 @@ AppState.addEventListener = (_event, listener) => {
   return { remove: () => appStateListeners.delete(listener) };
 };
 
+let running;
+
 /** Ends the app as the system would: only what is in `hardware` remains. */
 export function killApp() {
-  cleanup();
+  // The library's own cleanup unmounts later, in the middle of the next launch.
+  running?.unmount();
+  running = undefined;
   hideToast();
   beginEra();
   setDocumentOwner(null);
@@ -51,7 +55,7 @@ export function killApp() {
 export async function openApp(url = '/') {
   killApp();
   // Not renderRouter: it turns on fake timers, which the modules loaded by that first render would keep.
-  render(createElement(ExpoRoot, { context: getMockContext('./src/app'), location: url }));
+  running = render(createElement(ExpoRoot, { context: getMockContext('./src/app'), location: url }));
   await screen.findAllByRole('heading');
 }
 

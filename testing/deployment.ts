@@ -49,8 +49,8 @@ export async function deploy(kind: DatabaseKind, settings: Env = {}) {
     PORT: String(port),
     DATA_DIR: join(folder, 'data'),
     ADMIN_TOKEN: randomUUID() as string,
-    DATABASE_URL: settings.DATABASE_URL ?? (kind === 'postgres' ? await newPostgresUrl() : undefined),
     ...settings,
+    DATABASE_URL: settings.DATABASE_URL ?? (kind === 'postgres' ? await newPostgresUrl() : undefined),
   };
   let running: ReturnType<typeof spawnMiplan> | undefined;
 

@@ -1,4 +1,5 @@
-import { listDays } from '@miplan/domain/days';
+import type { CareLink } from '@miplan/domain/accounts';
+import { listDays, type DayRange } from '@miplan/domain/days';
 import { LIMITS } from '@miplan/domain/limits';
 import { resolveMeals, type DayMeal } from '@miplan/domain/meals';
 import { planFile, readPlanFile } from '@miplan/domain/planFile';
@@ -6,14 +7,16 @@ import { publishReply } from '@miplan/domain/proReplies';
 import { alternativeRecord, logRecord, mealRecord, planRecord, recipeRecord } from '@miplan/domain/records';
 import { waterGoalOn } from '@miplan/domain/water';
 import * as z from 'zod/mini';
+import type { Db } from '../db/database';
 import { openMediaLibrary } from '../files/mediaRoutes';
 import { openTo } from '../http/access';
 import { idParams, rangeQuery, readId, readRange, todayOf, type Api } from '../http/api';
 import { faultRefusal, notFound } from '../http/refusals';
+import { replyCache } from '../http/replyCache';
 import { digestOf } from '../secrets';
 import type { Services } from '../services';
 import { takeTurn } from '../sync/turns';
-import { readMeals, readMealStates, readPlan, readRecipes, recipesOf, titlesOf } from './planQueries';
+import { readMeals, readMealStates, readPlan, readPlanRevs, readRecipes, recipesOf, titlesOf } from './planQueries';
 import { publishPlan } from './publishing';
 
 const id = z.string();
@@ -48,16 +51,39 @@ function plannedMealOf(
   };
 }
 
+async function planOfRange(db: Db, careLink: CareLink, range: DayRange): Promise<z.infer<typeof planReply>> {
+  const { id, patientId } = careLink;
+  const [[plan], states, all] = await Promise.all([
+    readPlan(db, id),
+    readMealStates(db, id, range),
+    readMeals(db, id, range),
+  ]);
+  if (!plan) return { plan: null, meals: [], recipes: [], waterGoals: {} };
+  const prescribed = all.filter(({ removed }) => !removed);
+  const loggedIds = states.flatMap(({ log }) => log?.recipeId ?? []);
+  const recipes = await recipesOf(db, id, prescribed, loggedIds);
+  const stateById = new Map(states.map((state) => [state.mealId, state]));
+  const meals = resolveMeals(prescribed, (mealId) => stateById.get(mealId), titlesOf(recipes));
+  return {
+    plan: { ...plan, patientId },
+    meals: meals.map((meal) => plannedMealOf(meal, plan.id, patientId)),
+    recipes,
+    waterGoals: Object.fromEntries(listDays(range).map((day) => [day, waterGoalOn(plan, day)])),
+  };
+}
+
 /** For a route that checks its own body, to name faults of every kind together. Its schema only describes it. */
 export const readsOwnBody = { bodyLimit: LIMITS.planBytes, validatorCompiler: () => () => true };
 
 export function planRoutes(api: Api, services: Services): void {
   const { database, now } = services;
   const { db } = database;
+  const sendCached = replyCache(api);
 
   api.get(
     '/plan',
     {
+      compress: false,
       schema: {
         summary: 'The plan, with the meals of a range',
         querystring: rangeQuery,
@@ -65,30 +91,13 @@ export function planRoutes(api: Api, services: Services): void {
       },
     },
     async ({ patient, query, headers }, reply) => {
-      const { id: careLinkId, patientId } = patient.careLink;
+      const { careLink } = patient;
       const range = readRange(query, todayOf(patient, now()));
-      const [[plan], states] = await Promise.all([readPlan(db, careLinkId), readMealStates(db, careLinkId, range)]);
-      const revs = [plan?.rev, Math.max(...states.map(({ rev }) => rev))];
+      const revs = await readPlanRevs(db).execute({ careLinkId: careLink.id, ...range });
       const tag = `"${digestOf(JSON.stringify([patient.source, range, revs])).slice(0, 32)}"`;
       reply.header('etag', `W/${tag}`);
       if (headers['if-none-match']?.includes(tag)) return reply.code(304).send(undefined);
-      if (!plan) return { plan: null, meals: [], recipes: [], waterGoals: {} };
-
-      const prescribed = (await readMeals(db, careLinkId, range)).filter(({ removed }) => !removed);
-      const recipes = await recipesOf(
-        db,
-        careLinkId,
-        prescribed,
-        states.flatMap(({ log }) => log?.recipeId ?? []),
-      );
-      const stateById = new Map(states.map((state) => [state.mealId, state]));
-      const meals = resolveMeals(prescribed, (mealId) => stateById.get(mealId), titlesOf(recipes));
-      return {
-        plan: { ...plan, patientId },
-        meals: meals.map((meal) => plannedMealOf(meal, plan.id, patientId)),
-        recipes,
-        waterGoals: Object.fromEntries(listDays(range).map((day) => [day, waterGoalOn(plan, day)])),
-      };
+      return sendCached(reply, careLink.id, tag, () => planOfRange(db, careLink, range));
     },
   );
 

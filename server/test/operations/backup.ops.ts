@@ -3,24 +3,12 @@ import { existsSync, readdirSync, readFileSync, renameSync, rmSync, statSync, wr
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
+import { busyPatient, fileAt, pdfOf, today, seenBy } from '../../../testing/busyPatient';
 import { apiCaller, openClinic } from '../../../testing/clinic';
 import { neededSetting, newPostgresUrl, query, type Deployment } from '../../../testing/deployment';
-import { busyPatient, deployed, fileAt, newBucket, pdfOf, started, today } from './support';
+import { deployed, newBucket, started } from './support';
 
 const SUCCESS = { code: 0 };
-
-async function seenBy({ token, paths }, { url }: Deployment) {
-  const call = apiCaller(url, token);
-  const { source, ...sync } = await call('GET', '/sync');
-  const photo = await fetch(new URL(sync.changes.recipes.find(({ photoUrl }) => photoUrl).photoUrl, url));
-  for (const rows of Object.values(sync.changes)) rows.sort((a, b) => (JSON.stringify(a) < JSON.stringify(b) ? -1 : 1));
-  const files = [
-    Buffer.from(await photo.arrayBuffer()),
-    ...(await Promise.all(paths.map((p) => fileAt(url, token, p)))),
-  ];
-  const records = { sync, chat: await call('GET', '/messages'), files: files.map((bytes) => bytes.toString('base64')) };
-  return { source, records };
-}
 
 async function backUp(server: Deployment, name = 'backup') {
   const backup = join(server.folder, name);

@@ -2,12 +2,13 @@ import { appendFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { picture } from '../../../testing/busyPatient';
 import { openClinic } from '../../../testing/clinic';
 import { neededSetting } from '../../../testing/deployment';
 import { readSettings } from '../../src/settings';
 import { startServer } from '../../src/start';
 import { ledgerOf } from './ledger';
-import { openChat, picture, started } from './support';
+import { openChat, started } from './support';
 
 const disk = neededSetting('TEST_SMALL_DISK');
 const filler = join(disk, 'filler');

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { localMoment } from '@miplan/domain/days';
 import { expect, test } from 'vitest';
+import { fileAt, pdfOf, picture } from '../../../testing/busyPatient';
 import { apiCaller, openClinic } from '../../../testing/clinic';
 import { query } from '../../../testing/deployment';
 import { knownMigrations } from '../../src/db/migrations';
-import { deployed, fileAt, newBucket, openChat, pdfOf, picture } from './support';
+import { deployed, newBucket, openChat } from './support';
 
 /** They start at the same moment, on an empty database, and share no folder. */
 async function twoInstances() {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { localMoment, noonOf, shiftDay } from '@miplan/domain/days';
 import { expect } from 'vitest';
+import { fileAt, pdfOf, today } from '../../../testing/busyPatient';
 import type { Patient } from '../../../testing/clinic';
-import { fileAt, pdfOf, today } from './support';
 
 /** Writes as a phone does, remembering what the server acknowledged and what it left unanswered. */
 export function ledgerOf(url: string, patient: Patient) {

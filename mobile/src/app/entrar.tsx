@@ -5,8 +5,9 @@ import { useMailedToken } from '@/hooks/useMailedToken';
 import { useAccess } from '@/hooks/useSession';
 
 export default function SignInRoute() {
-  const [token, forgetToken] = useMailedToken();
+  const { token, isArriving, forgetToken } = useMailedToken();
   const access = useAccess();
-  if (token) return <MailedLinkScreen key={token} token={token} onDone={forgetToken} />;
+  if (isArriving) return null;
+  if (token) return <MailedLinkScreen token={token} onDone={forgetToken} />;
   return access === 'signedOut' ? <SignInScreen /> : <AfterSignIn />;
 }

@@ -1,14 +1,26 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-/** Takes a sign-in link's token out of the address, where history and screenshots would keep it. */
-export function useMailedToken(): [token: string | null, forget: () => void] {
+/** Carries the token from the screen that a link opened to the one that replaces it. */
+let carried: string | null = null;
+
+function reopenWithout(token: string) {
+  carried = token;
+  router.replace('/entrar');
+}
+
+function dropCarried() {
+  carried = null;
+}
+
+/** Takes a sign-in link's token out of the address, where the browser's history would keep it. */
+export function useMailedToken() {
   const fragment = useLocalSearchParams<{ '#'?: string }>()['#'];
-  const arrived = /^token=([\w-]+)/.exec(fragment ?? '')?.[1];
-  const [token, setToken] = useState<string | null>(null);
-  if (arrived && arrived !== token) setToken(arrived);
-  useEffect(() => {
-    if (fragment) router.setParams({ '#': undefined });
-  }, [fragment]);
-  return [arrived ?? token, () => setToken(null)];
+  const inAddress = /^token=([\w-]+)/.exec(fragment ?? '')?.[1];
+  const [token, setToken] = useState(carried);
+  useEffect(dropCarried, []);
+  useFocusEffect(() => {
+    if (inAddress) reopenWithout(inAddress);
+  });
+  return { token, isArriving: !!inAddress, forgetToken: () => setToken(null) };
 }

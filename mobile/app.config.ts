@@ -6,8 +6,24 @@ const APP_ID = process.env.MIPLAN_APP_ID ?? 'app.miplan.paciente';
 const PAGE = { light: '#EFF6E0', dark: '#011627' };
 const LINKED_PATHS = ['/invitacion', '/entrar'];
 
-const apiUrl = process.env.MIPLAN_API_URL;
-const linkHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
+/** Permissions that React Native's template or a library brings in, and that the app has no use for. */
+const UNUSED_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+  'RECORD_AUDIO',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_FULL_SCREEN_INTENT',
+];
+
+function serverOf(address: string): URL {
+  const url = URL.canParse(address) ? new URL(address) : undefined;
+  if (url?.protocol === 'https:' && /^\/(api\/?)?$/.test(url.pathname)) return url;
+  throw new Error("MIPLAN_API_URL must be the server's HTTPS address with no path, such as https://plan.example.com");
+}
+
+const server = process.env.MIPLAN_API_URL ? serverOf(process.env.MIPLAN_API_URL) : undefined;
+const linkHost = server?.hostname;
 const notifeeLibs = join(dirname(require.resolve('@notifee/react-native/package.json')), 'android', 'libs');
 
 const config: ExpoConfig = {
@@ -22,7 +38,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'es' },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'es',
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -32,11 +51,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: '#28502E',
     },
-    blockedPermissions: [
-      'android.permission.RECORD_AUDIO',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.SCHEDULE_EXACT_ALARM',
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
     intentFilters: linkHost
       ? [
           {
@@ -77,6 +92,7 @@ const config: ExpoConfig = {
     [
       'expo-share-intent',
       {
+        iosShareExtensionName: 'Enviar a Mi Plan',
         iosActivationRules: {
           NSExtensionActivationSupportsImageWithMaxCount: 1,
           NSExtensionActivationSupportsFileWithMaxCount: 1,
@@ -86,7 +102,7 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
-  extra: { apiUrl, apiPort: Number(process.env.MIPLAN_API_PORT ?? 4000) },
+  extra: { apiUrl: server?.origin, apiPort: Number(process.env.MIPLAN_API_PORT ?? 4000) },
 };
 
 export default config;

@@ -15,8 +15,9 @@ function dropCarried() {
 
 /** Takes a sign-in link's token out of the address, where the browser's history would keep it. */
 export function useMailedToken() {
-  const fragment = useLocalSearchParams<{ '#'?: string }>()['#'];
-  const inAddress = /^token=([\w-]+)/.exec(fragment ?? '')?.[1];
+  // The router drops the fragment of a miplan:// link, so a browser hands the token over in the query.
+  const { '#': fragment, token: handedOver } = useLocalSearchParams<{ '#'?: string; token?: string }>();
+  const inAddress = /^token=([\w-]+)/.exec(fragment ?? '')?.[1] ?? handedOver;
   const [token, setToken] = useState(carried);
   useEffect(dropCarried, []);
   useFocusEffect(() => {

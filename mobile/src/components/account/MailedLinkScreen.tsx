@@ -70,7 +70,7 @@ export function MailedLinkScreen({ token, onDone }: Props) {
       title={t('link.title')}
       text={password === null ? t('link.text') : errorText('password_required')}
     >
-      {offersApp && <OpenInApp path={`/entrar#token=${token}`} variant="filled" />}
+      {offersApp && <OpenInApp path={`/entrar?token=${token}`} variant="filled" />}
       {password !== null && (
         <InputField
           password

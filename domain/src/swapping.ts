@@ -1,5 +1,14 @@
 import type { Day } from './days';
-import { byMealTime, isEaten, listOptions, resolveMeal, totalKcal, type DayMeal } from './meals';
+import {
+  byMealTime,
+  findOption,
+  isEaten,
+  originalOption,
+  resolveMeal,
+  totalKcal,
+  type DayMeal,
+  type TitleOf,
+} from './meals';
 import type { MealOption } from './records';
 import { titlesIn, type Tables } from './tables';
 
@@ -22,13 +31,15 @@ export function dayKcalWith(dayMeals: readonly DayMeal[], { meal, option }: Swap
 }
 
 /** The option that repeats `swap` on another meal with the same original. */
-function repeatedOption({ meal, option }: Swap, other: DayMeal, options: MealOption[]): MealOption | undefined {
-  const [original, ...alternatives] = options;
-  const otherSwappedFor = other.chosen.alternativeId && other.chosen.recipeId;
-  if (option.alternativeId === null) return otherSwappedFor === meal.chosen.recipeId ? original : undefined;
-  const sameRecipe = alternatives.filter(({ recipeId }) => recipeId === option.recipeId);
+function repeatedOption({ meal, option }: Swap, other: DayMeal, titleOf: TitleOf): MealOption | undefined {
+  const { prescribed, chosen } = other;
+  if (option.alternativeId === null) {
+    const hasSameSwap = chosen.alternativeId && chosen.recipeId === meal.chosen.recipeId;
+    return hasSameSwap ? originalOption(prescribed, titleOf) : undefined;
+  }
+  const sameRecipe = prescribed.alternatives.filter(({ recipeId }) => recipeId === option.recipeId);
   const match = sameRecipe.find(({ portionText }) => portionText === option.portionText) ?? sameRecipe[0];
-  return match && !isChosen(other, match) ? match : undefined;
+  return match && match.id !== chosen.alternativeId ? findOption(prescribed, match.id, titleOf) : undefined;
 }
 
 /**
@@ -45,7 +56,7 @@ export function repeatsOf(tables: Pick<Tables, 'meals' | 'mealStates' | 'recipes
     .sort(byMealTime)
     .map((other) => resolveMeal(other, tables.mealStates.get(other.date)?.get(other.id), titleOf))
     .flatMap((meal) => {
-      const option = meal.log ? undefined : repeatedOption(swap, meal, listOptions(meal.prescribed, titleOf));
+      const option = meal.log ? undefined : repeatedOption(swap, meal, titleOf);
       return option ? [{ meal, option }] : [];
     });
 }

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { shiftDay } from '@miplan/domain/days';
 import { fullDay, weekdayName } from '@/i18n/format';
+import { chatDraft } from '@/stores/chatDraft';
 import {
   airplaneMode,
   fireEvent,
@@ -231,7 +232,8 @@ test('"Ninguna me sirve" opens the chat with a draft that names the meal', async
   await press(LUNCH_CHIP);
   await press('Ninguna me sirve');
   const draft = new RegExp(`${LENTILS} \\((almuerzo|comida) del ${fullDay(today())}\\)`);
-  expect(await screen.findByDisplayValue(draft)).toBeOnTheScreen();
+  await screen.findByRole('tab', { name: /^Chat/, selected: true });
+  expect(chatDraft.get()).toMatch(draft);
 });
 
 test('a link to a meal that is not in the plan says so', async () => {

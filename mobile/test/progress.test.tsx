@@ -1,4 +1,7 @@
 import { mondayOf, shiftDay } from '@miplan/domain/days';
+// Compiled now, since on a cold cache that takes longer than a test waits.
+import '@/components/progress/SeriesPlot';
+import '@/components/ui/DayCalendar';
 import { drinkOn } from '../../testing/drinks';
 import {
   airplaneMode,

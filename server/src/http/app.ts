@@ -1,13 +1,13 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import { healthReply } from '@miplan/domain/accounts';
 import { LIMITS } from '@miplan/domain/limits';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import type * as z from 'zod/mini';
 import { accountRoutes } from '../accounts/accountRoutes';
 import { operatorRoutes } from '../accounts/operatorRoutes';
@@ -124,11 +124,13 @@ export async function buildApp(
   });
   speakJson(app);
 
-  await app.register(helmet, {
+  // Made once: Fastify's plugin would parse the policy again for every request.
+  const secure = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     crossOriginResourcePolicy: { policy: corsOrigins ? 'cross-origin' : 'same-origin' },
     strictTransportSecurity: { includeSubDomains: false },
   });
+  app.addHook('onRequest', ({ raw }, reply, done) => secure(raw, reply.raw, () => done()));
   if (corsOrigins) {
     const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
     await app.register(cors, { origin: corsOrigins, methods, exposedHeaders: ['etag', 'retry-after'] });

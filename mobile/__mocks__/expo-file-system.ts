@@ -23,6 +23,9 @@ export class File extends Entry {
   get size() {
     return hardware.files.get(this.uri)?.length ?? 0;
   }
+  get contentUri() {
+    return this.uri.replace('file:', 'content:');
+  }
   bytesSync() {
     if (!this.exists) throw new Error(`No file at ${this.uri}`);
     return hardware.files.get(this.uri);

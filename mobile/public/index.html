@@ -76,6 +76,9 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px var(--page);
       }
+      textarea {
+        field-sizing: content;
+      }
       input:focus,
       textarea:focus,
       [tabindex='-1']:focus {

@@ -7,7 +7,7 @@ export const server = JSON.parse(process.env.TEST_SERVER);
 /** Each phone by its address. */
 export const phones = new Map([[hardware.address, hardware]]);
 
-const sockets = new Set();
+export const sockets = new Set();
 
 export function setOnline(online, phone = hardware) {
   phone.online = online;

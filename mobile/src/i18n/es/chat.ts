@@ -1,1 +1,21 @@
-export const chat = {} as const;
+export const chat = {
+  notLive: 'Este chat no se atiende al momento. En una emergencia, llama a los servicios de emergencia.',
+  empty: { title: 'Aún no hay mensajes', text: 'Esta conversación es entre {{name}} y tú.' },
+  thread: 'Mensajes',
+  older: 'Ver mensajes anteriores',
+  fresh_one: '{{count}} mensaje nuevo',
+  fresh_other: '{{count}} mensajes nuevos',
+  you: 'Tú',
+  state: { pending: 'Pendiente', sent: 'Enviado', read: 'Leído', refused: 'No enviado' },
+  discard: 'Descartar',
+  discardMessage: 'Descartar mensaje',
+  photo: 'Foto',
+  openPhoto: 'Ver la foto de las {{time}}',
+  field: 'Mensaje',
+  send: 'Enviar',
+  attach: 'Adjuntar una foto',
+  camera: 'Tomar foto',
+  gallery: 'Galería',
+  attached: 'Foto lista para enviar',
+  detach: 'Quitar la foto',
+} as const;

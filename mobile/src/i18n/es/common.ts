@@ -31,5 +31,6 @@ export const common = {
     over_other: 'Sobran {{count}} caracteres',
   },
   crash: { title: 'Algo falló en esta pantalla', text: 'Lo que ya habías guardado sigue en este teléfono.' },
+  notFetched: { title: 'Sin conexión', text: 'Esto aún no está en tu teléfono. Aparecerá cuando vuelva la conexión.' },
   notFound: { title: 'Esta página no existe', text: 'Puede que el enlace esté incompleto.' },
 } as const;

@@ -1,1 +1,15 @@
-export const workout = {} as const;
+export const workout = {
+  title: 'Rutina',
+  empty: 'Tu profesional no ha añadido una rutina.',
+  sets_one: '{{count}} serie',
+  sets_other: '{{count}} series',
+  reps_one: '{{count}} repetición',
+  reps_other: '{{count}} repeticiones',
+  rest: 'Descanso: {{time}}',
+  noRest: 'Sin descanso',
+  noVideo: 'Sin vídeo',
+  showVideo: 'Ver vídeo: {{name}}',
+  hideVideo: 'Cerrar vídeo: {{name}}',
+  videoOffline: 'El vídeo necesita conexión. Empezará cuando vuelva.',
+  videoFailed: 'No se pudo reproducir el vídeo.',
+} as const;

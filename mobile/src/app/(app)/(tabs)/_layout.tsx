@@ -1,5 +1,6 @@
 import { MainTabs } from '@/components/shell/MainTabs';
+import { useRow } from '@/hooks/useRecords';
 
 export default function TabsRoute() {
-  return <MainTabs />;
+  return <MainTabs unreadChat={useRow('threads')?.patientUnread} />;
 }

@@ -1,7 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { TabPage } from '@/components/ui/TabPage';
-
-export default function ChatRoute() {
-  const { t } = useTranslation();
-  return <TabPage title={t('tabs.chat')} />;
-}
+export { ChatScreen as default } from '@/components/chat/ChatScreen';

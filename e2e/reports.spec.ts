@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { pdfOfSize } from '../testing/pdf';
 import { phoneToday } from './support/browser';
@@ -39,7 +40,7 @@ test('acceptance 10: a 20 MB PDF is refused, and a 2 MB one uploads and appears 
 
 test('a tap opens a report, and a swipe deletes it after a question', async ({ page, context, clinic }) => {
   const patient = await clinic.enrol();
-  const filePath = await patient.upload('report', pdfOfSize(5000));
+  const filePath = await patient.upload('report', readFileSync('server/demo-media/dishes/salmorejo.webp'));
   await patient.write('POST', '/reports', { type: 'scale', date: '2026-06-15', filePath });
   await signIn(page, patient);
   await page.goto('/informes');

@@ -32,7 +32,8 @@ async function cleanPicture(path: string, { edgePx, quality }: FileRules): Promi
   try {
     await sharp(path, { limitInputPixels: LIMITS.picturePixels, failOn: 'error', autoOrient: true })
       .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality, force: false })
+      // Optimised coding holds the whole picture in memory, for a slightly smaller file.
+      .jpeg({ quality, force: false, optimiseCoding: false })
       .webp({ quality, force: false })
       .toFile(cleanPath);
     return cleanPath;

@@ -14,6 +14,7 @@ import {
   today,
   waitFor,
 } from './support/app';
+import { placePicture } from './support/pictures';
 
 const weekPlan = () => samplePlan({ from: today(), days: 7 });
 const heading = (name) => screen.findByRole('heading', { name });
@@ -41,7 +42,7 @@ async function withUnsentDinner() {
   return { clinic, patient };
 }
 
-const storedWrites = () => [...hardware.files.keys()].filter((uri) => uri.includes('/outbox/write-'));
+const storedWrites = () => [...hardware.files.keys()].filter((uri) => /outbox\/write-.*\.a$/.test(uri));
 
 test('acceptance 1: a code that does not exist is called invalid, and Welcome stays', async () => {
   await openApp();
@@ -113,6 +114,7 @@ test.each([
 
 test('signing out warns of what is unsent, then erases everything', async () => {
   await withUnsentDinner();
+  await placePicture();
   await press('Más', 'tab');
   await press('Cerrar sesión');
   await screen.findByText(/^Hay 1 registro sin enviar/);

@@ -2,6 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import type { Files } from './files.types';
 
+const PICKER_FOLDERS = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+
 const folder = () => new Directory(Paths.document, 'files');
 
 const named = (name: string) => new File(folder(), name);
@@ -23,6 +25,10 @@ export const files: Files = {
   names: async () => (folder().exists ? folder().list() : []).map(({ name }) => name),
   async remove(name) {
     if (named(name).exists) named(name).delete();
+  },
+  async clear() {
+    const leftovers = PICKER_FOLDERS.map((name) => new Directory(Paths.cache, name));
+    for (const each of [folder(), ...leftovers]) if (each.exists) each.delete();
   },
   upload: (name, { url, headers, fields, mime, signal, onProgress }) =>
     named(name).upload(url, {

@@ -16,6 +16,8 @@ export interface Files {
   uriOf(name: string): Promise<string | null>;
   names(): Promise<string[]>;
   remove(name: string): Promise<void>;
+  /** Removes every file, and the temporary copies that the pickers left behind. */
+  clear(): Promise<void>;
   /** Rejects when no reply arrives. */
   upload(name: string, upload: FileUpload): Promise<{ status: number; body: string }>;
 }

@@ -33,6 +33,9 @@ export const files: Files = {
     URL.revokeObjectURL(objectUrls.get(name) ?? '');
     objectUrls.delete(name);
   },
+  async clear() {
+    await Promise.all((await files.names()).map(files.remove));
+  },
   async upload(name, { url, headers, fields, signal, onProgress }) {
     const blob = await blobOf(name);
     if (!blob) throw new Error(`No file named ${name}`);

@@ -13,7 +13,3 @@ export async function removeFilesExcept(wanted: Iterable<string>) {
   const names = await files.names();
   await Promise.all(names.filter((name) => !kept.has(name) && !filesInUse.has(name)).map(files.remove));
 }
-
-export async function removeAllFiles() {
-  await Promise.all((await files.names()).map(files.remove));
-}

@@ -1,6 +1,7 @@
 import { FULL_DAY_MS } from '@miplan/domain/days';
 import { LIMITS } from '@miplan/domain/limits';
 import { disk } from '@/device/disk';
+import { files } from '@/device/files';
 import { sessionToken } from '@/device/sessionToken';
 import { clockStore } from '@/stores/clock';
 import { setDocumentOwner } from '@/stores/documents';
@@ -8,7 +9,7 @@ import { forgetLocalValues, loadLocalValues } from '@/stores/localValues';
 import { forgetOutbox, loadOutbox } from '@/stores/outbox';
 import { eraseRecords, forgetRecords, loadRecords } from '@/stores/records';
 import { beginEra, loadAccount, saveAccount, sessionStore, type Session } from '@/stores/session';
-import { removeAllFiles, removeFilesExcept } from './keptFiles';
+import { removeFilesExcept } from './keptFiles';
 
 // What the phone holds for a patient, and when it lets go of it.
 
@@ -33,7 +34,7 @@ function close(endedBy: 'unauthorized' | 'account_deleted' | null) {
 async function eraseEverything() {
   await disk.clear('account');
   await sessionToken.remove();
-  await Promise.all([eraseRecords(), disk.clear('outbox'), disk.clear('local'), removeAllFiles()]);
+  await Promise.all([eraseRecords(), disk.clear('outbox'), disk.clear('local'), files.clear()]);
 }
 
 export async function restoreSession() {

@@ -17,8 +17,8 @@ function loadApp(storage) {
   return app;
 }
 
-export function simulatedPhone({ email, password }, intercept) {
-  const storage = { files: new Map(), keychain: new Map(), intercept };
+export function simulatedPhone({ email, password }, intercept, stored = {}) {
+  const storage = { files: new Map(), keychain: new Map(), intercept, ...stored };
   let stopSync = () => {};
 
   const phone = {

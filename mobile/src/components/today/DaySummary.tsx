@@ -83,7 +83,7 @@ export function DaySummary({ day, meals }: { day: Day; meals: readonly DayMeal[]
 
 const useStyles = themedStyles((colors) => ({
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: space.md },
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 6 },
+  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 6 },
   next: {
     minHeight: TOUCH_TARGET + 6,
     flexDirection: 'row',

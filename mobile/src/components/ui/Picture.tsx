@@ -38,7 +38,7 @@ export function Picture({
           accessible={label !== null}
           accessibilityLabel={label ?? ''}
           contentFit={fit}
-          cachePolicy="memory-disk"
+          cachePolicy="memory"
           recyclingKey={uri}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}

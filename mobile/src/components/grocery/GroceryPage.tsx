@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { shoppingRange } from '@miplan/domain/groceries';
+import { FirstSync } from '@/components/shell/FirstSync';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { TabPage } from '@/components/ui/TabPage';
 import { refreshRecords } from '@/hooks/actions';
-import { useIsConnected } from '@/hooks/useConnection';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { shoppingSpan } from '@/hooks/useGroceries';
 import { useLocalValue } from '@/hooks/useLocalValue';
@@ -12,18 +11,10 @@ import { useHasSynced, useRow } from '@/hooks/useRecords';
 import { GroceryList } from './GroceryList';
 
 function NoList({ hasPlan }: { hasPlan: boolean }) {
-  const { t } = useTranslation(['grocery', 'common']);
-  const hasSynced = useHasSynced();
-  const isConnected = useIsConnected();
-  if (hasSynced) {
-    const cause = hasPlan ? 'ended' : 'noPlan';
-    return <EmptyState drawing="basket" title={t(`empty.${cause}.title`)} text={t(`empty.${cause}.text`)} />;
-  }
-  if (isConnected) return <LoadingState />;
-  const retry = { label: t('common:retry'), onPress: refreshRecords };
-  return (
-    <EmptyState drawing="offline" title={t('empty.offline.title')} text={t('empty.offline.text')} action={retry} />
-  );
+  const { t } = useTranslation('grocery');
+  if (!useHasSynced()) return <FirstSync />;
+  const cause = hasPlan ? 'ended' : 'noPlan';
+  return <EmptyState drawing="basket" title={t(`empty.${cause}.title`)} text={t(`empty.${cause}.text`)} />;
 }
 
 export function GroceryPage() {

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { FirstSync } from '@/components/shell/FirstSync';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { TabPage } from '@/components/ui/TabPage';
 import { refreshRecords } from '@/hooks/actions';
-import { useIsConnected } from '@/hooks/useConnection';
 import { useHasSynced, useHistoryLoaded } from '@/hooks/useRecords';
 import { useTracking } from '@/hooks/useTracking';
 import { TrackedCharts } from './TrackedCharts';
@@ -16,14 +16,10 @@ function ProgressContent() {
   const { t } = useTranslation('progress');
   const hasSynced = useHasSynced();
   const historyLoaded = useHistoryLoaded();
-  const isConnected = useIsConnected();
   const metrics = useTracking().flatMap(({ metric, enabled }) => (enabled ? [metric] : []));
 
-  if (!hasSynced && !isConnected) {
-    const retry = { label: t('retry', { ns: 'common' }), onPress: refreshRecords };
-    return <EmptyState drawing="offline" title={t('neverSynced.title')} text={t('neverSynced.text')} action={retry} />;
-  }
-  if (!hasSynced || !historyLoaded) return <LoadingState />;
+  if (!hasSynced) return <FirstSync />;
+  if (!historyLoaded) return <LoadingState />;
   if (metrics.length > 0) return <TrackedCharts metrics={metrics} />;
   const choose = { label: t('tracking.choose'), onPress: openTracking };
   return (

@@ -4,16 +4,18 @@ import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useHome } from '@/hooks/useSession';
 import { i18n } from '@/i18n';
 import { space, themedStyles } from '@/theme';
 
 /** Stands in for a layout that threw, so it relies on none of that layout's providers. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const styles = useStyles();
+  const home = useHome();
   useEffect(() => hideSplash(), []);
 
   function goHome() {
-    router.replace('/');
+    router.replace(home);
     void retry();
   }
 

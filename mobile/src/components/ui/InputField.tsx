@@ -1,6 +1,7 @@
 import { useEffect, useId, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { charCount } from '@miplan/domain/fields';
 import { announceShown } from '@/device/announce';
 import { corner, faces, space, themedStyles, useTheme } from '@/theme';
 import { Icon, type Glyph } from './Icon';
@@ -46,7 +47,7 @@ export function InputField({
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
 
-  const { length } = input.value;
+  const length = charCount(input.value);
   const excess = length - (limit ?? Infinity);
   const fault = error || (excess > 0 ? t('field.over', { count: excess }) : undefined);
   const note = fault ?? hint;

@@ -61,8 +61,6 @@ export const checkIn = {
     emptyTitle: 'Aún no hay check-ins',
     emptyText: 'Cada día que respondas aparecerá aquí.',
     start: 'Hacer el de hoy',
-    offlineTitle: 'Sin conexión',
-    offlineText: 'Tu historial aparecerá cuando este teléfono pueda descargarlo.',
   },
   day: {
     title: 'Check-in',

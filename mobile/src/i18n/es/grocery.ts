@@ -32,6 +32,5 @@ export const grocery = {
     noPlan: { title: 'Aún no hay lista', text: 'Aparecerá cuando tu nutricionista publique tu plan.' },
     ended: { title: 'Tu plan ha terminado', text: 'La lista volverá cuando tu nutricionista publique el siguiente.' },
     noMeals: { title: 'Nada que comprar', text: 'Tu plan no tiene ingredientes para estos días.' },
-    offline: { title: 'Sin conexión', text: 'Conéctate una vez para traer tu plan. Después funciona sin señal.' },
   },
 } as const;

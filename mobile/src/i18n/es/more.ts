@@ -5,7 +5,7 @@ export const more = {
     profile: { label: 'Perfil', hint: 'Tu nombre y tu contraseña' },
     checkIn: { label: 'Check-in', hint: 'Tu ánimo, energía y descanso de hoy' },
     history: { label: 'Historial de check-ins', hint: 'Lo que anotaste otros días' },
-    routine: { label: 'Rutina', hint: 'Tus ejercicios, con sus videos' },
+    routine: { label: 'Rutina', hint: 'Tus ejercicios, con sus vídeos' },
     reports: { label: 'Informes', hint: 'Análisis y lecturas de báscula' },
     notifications: { label: 'Notificaciones', hint: 'Los recordatorios de este teléfono' },
     privacy: { label: 'Privacidad', hint: 'Quién ve tus datos y cómo eliminarlos' },

@@ -38,7 +38,6 @@ export const progress = {
     title: 'No sigues ninguna métrica',
     text: 'Tus registros se conservan. Elige qué quieres ver aquí.',
   },
-  neverSynced: { title: 'Sin conexión', text: 'Tu progreso aparecerá cuando el teléfono vuelva a conectarse.' },
   tracking: {
     title: 'Ajustes de seguimiento',
     choose: 'Elegir métricas',

@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+import { signIn } from '../../e2e/support/fixtures';
+import { DEMO_SIGN_IN } from '../../server/src/demo/seed';
+import type { Demo } from './demo';
+
+export type Stop = [name: string, open: () => Promise<unknown>];
+
+/** Every screen of the demo, in an order in which each can be reached from the one before. */
+export function tour(page: Page, { invitationLink }: Demo): Stop[] {
+  const tap = (name: string | RegExp) => page.getByRole('button', { name }).first().click();
+  const at = (path: string, button?: string | RegExp) => async () => {
+    await page.goto(path);
+    await page.getByRole('heading').first().waitFor();
+    if (button) await tap(button);
+  };
+  return [
+    ['welcome', at('/')],
+    ['sign-in', () => tap('Ya tengo cuenta')],
+    ['invitation', at(invitationLink)],
+    ['deletion-page', at('/eliminar-cuenta')],
+    ['today', () => signIn(page, DEMO_SIGN_IN).then(() => page.getByText('Adherencia').waitFor())],
+    ['water', () => tap(/^Agua: /)],
+    ['meal', at('/', /^Cena · /)],
+    ['alternatives', at('/', /^\d+ alternativas: (Almuerzo|Comida|Cena)/)],
+    ['comparison', () => page.getByRole('listitem').nth(1).getByRole('button').first().click()],
+    ['groceries', at('/compra')],
+    ['check-in', at('/check-in')],
+    ['check-in-answered', () => at('/check-in')().then(() => answerCheckIn(page))],
+    ['check-in-history', at('/check-in/historial')],
+    ['progress', at('/progreso')],
+    ['measurement', () => tap(/^Añadir registro/)],
+    ['tracking', at('/seguimiento')],
+    ['chat', at('/chat')],
+    ['more', at('/mas')],
+    ['profile', at('/perfil')],
+    ['workout', at('/rutina')],
+    ['reports', at('/informes')],
+    ['report-form', () => tap('Subir informe')],
+    ['notifications', at('/notificaciones')],
+    ['disclaimer', at('/aviso')],
+    ['privacy', at('/privacidad')],
+    ['deletion', () => tap(/^Eliminar cuenta/)],
+    ['not-found', at('/no-existe')],
+  ];
+}
+
+async function answerCheckIn(page: Page) {
+  for (const [index, share] of [0.7, 0.5, 0.7].entries()) {
+    const slider = page.getByRole('slider').nth(index);
+    const { width, height } = (await slider.boundingBox())!;
+    await slider.tap({ position: { x: width * share, y: height / 2 } });
+  }
+}

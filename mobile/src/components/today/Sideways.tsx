@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { space } from '@/theme';
 
 const CLAIM_DISTANCE = 24;
@@ -45,4 +45,7 @@ export function Sideways({
   );
 }
 
-const styles = StyleSheet.create({ area: { gap: space.sm }, grow: { flexGrow: 1 } });
+// A browser would take a sideways swipe for its own back and forward.
+const ownSideways = Platform.select({ web: { touchAction: 'pan-y pinch-zoom' } });
+
+const styles = StyleSheet.create({ area: { gap: space.sm, ...ownSideways }, grow: { flexGrow: 1 } });

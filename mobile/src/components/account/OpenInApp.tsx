@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { openInInstalledApp } from '@/device/installedApp';
+import { formLayout } from './layout';
 
 /** Shows only in a phone's browser, where a link lands when a mail or chat app keeps it from the installed app. */
 export function OpenInApp({ path, variant }: { path: string; variant: 'filled' | 'soft' }) {
@@ -11,7 +12,7 @@ export function OpenInApp({ path, variant }: { path: string; variant: 'filled' |
   return (
     <>
       <Button label={t('app.open')} icon="phone-portrait-outline" variant={variant} onPress={() => open(path)} />
-      <Text variant="caption" tone="muted" center>
+      <Text variant="caption" tone="muted" center style={formLayout.closing}>
         {t('app.orHere')}
       </Text>
     </>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { newPasswordField, profileEdit } from '@miplan/domain/accounts';
 import { LIMITS } from '@miplan/domain/limits';
 import { Card } from '@/components/ui/Card';
@@ -8,8 +9,20 @@ import { Text } from '@/components/ui/Text';
 import { useSession } from '@/hooks/useSession';
 import { errorText } from '@/i18n/errorText';
 import { saveProfile } from '@/services/account';
+import { formLayout } from './layout';
 import { passwordFault } from './passwordFault';
 import { ProfileField } from './ProfileField';
+
+function Detail({ label, value }: { label: string; value: string | undefined }) {
+  return (
+    <View>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <Text selectable>{value}</Text>
+    </View>
+  );
+}
 
 export function ProfileScreen() {
   const { t } = useTranslation('account');
@@ -27,15 +40,9 @@ export function ProfileScreen() {
 
   return (
     <StackPage title={t('profile.title')} back="/mas">
-      <Card>
-        <Text variant="label" tone="muted">
-          {t('signIn.email')}
-        </Text>
-        <Text selectable>{user.email}</Text>
-        <Text variant="label" tone="muted">
-          {t('profile.professional')}
-        </Text>
-        <Text>{careLink?.professionalName}</Text>
+      <Card style={formLayout.fields}>
+        <Detail label={t('signIn.email')} value={user.email} />
+        <Detail label={t('profile.professional')} value={careLink?.professionalName} />
       </Card>
       <ProfileField
         input={{ label: t('profile.name'), hint: t('profile.nameHint'), autoComplete: 'name', autoCapitalize: 'words' }}

@@ -5,5 +5,6 @@ export const formLayout = StyleSheet.create({
   fields: { gap: space.md },
   wide: { alignSelf: 'stretch', gap: space.sm, marginTop: space.lg },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  closing: { marginBottom: space.md },
   apart: { marginTop: space.md },
 });

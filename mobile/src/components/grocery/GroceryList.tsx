@@ -1,11 +1,12 @@
 import { Fragment, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { daysFrom, type DayRange } from '@miplan/domain/days';
 import { SHOPPING_SPANS, type AisleLines, type ShoppingSpan } from '@miplan/domain/groceries';
 import { BarMeter } from '@/components/ui/BarMeter';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Segments } from '@/components/ui/Segments';
 import { TabPage } from '@/components/ui/TabPage';
@@ -28,9 +29,14 @@ interface ListProps {
 function ShareButton({ range, aisles }: ListProps) {
   const { t } = useTranslation('grocery');
   const stock = useStock();
-  return (
-    <Button label={t('share')} icon="share-outline" compact onPress={() => shareGroceries(range, aisles, stock)} />
-  );
+  const share = {
+    label: t('share'),
+    icon: 'share-outline',
+    onPress: () => shareGroceries(range, aisles, stock),
+  } as const;
+  // A large word would leave the title no room.
+  const isTextLarge = useWindowDimensions().fontScale > 1.2;
+  return isTextLarge ? <IconButton {...share} variant="filled" /> : <Button {...share} compact />;
 }
 
 function HomeTally({ aisles }: Pick<ListProps, 'aisles'>) {

@@ -44,10 +44,10 @@ export function MealPage({ day, id }: { day: Day; id: string }) {
     <StackPage
       title={`${slotName(prescribed.slot)} · ${prescribed.time}`}
       subtitle={sentenceCase(fullDay(day))}
-      accessory={!log && <StatusChip status="pending" />}
       footer={<LogButtons meal={meal} />}
     >
       <RecipeHeading option={chosen} />
+      {!log && <StatusChip status="pending" />}
       <FigureStrip figures={figures} />
       <WithdrawnNotice meal={meal} />
       {log && <OwnLog meal={meal} log={log} />}

@@ -45,6 +45,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: corner.control,
     backgroundColor: colors.sage,
   },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 10, borderRadius: corner.control - 2 },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: corner.control - 2 },
   chosen: { backgroundColor: colors.spruce },
 }));

@@ -19,15 +19,27 @@ export const overflowingTexts = (page: Page) =>
     }),
   );
 
-/** Doubles all text but icons, as a phone's largest setting does. Returns the way back. */
+/** React's record of a component, which it hangs on the element. */
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+}
+
+/**
+ * Enlarges text as a phone's 200 % setting does: each up to its own `maxFontSizeMultiplier`, which icons lack.
+ * Layouts that read `fontScale` still see 1. Returns the way back.
+ */
 export async function doubleText(page: Page) {
-  const rules = await page.locator('[dir="auto"], input, textarea').evaluateAll((texts) =>
+  const rules = await page.locator('[dir="auto"], [dir="auto"] span, input, textarea').evaluateAll((texts) =>
     texts.flatMap((text, index) => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
-      if (/ionicons/i.test(fontFamily)) return [];
-      text.setAttribute('data-doubled', `${index}`);
-      return `[data-doubled="${index}"] {
-        font-size: calc(2 * ${fontSize}) !important; line-height: calc(2 * ${lineHeight}) !important }`;
+      let fiber: Fiber | null = Object.entries(text).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+      while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+      const scale = fiber?.memoizedProps?.maxFontSizeMultiplier;
+      if (!scale) return [];
+      const { fontSize, lineHeight } = getComputedStyle(text);
+      text.setAttribute('data-enlarged', `${index}`);
+      return `[data-enlarged="${index}"] {
+        font-size: calc(${scale} * ${fontSize}) !important; line-height: calc(${scale} * ${lineHeight}) !important }`;
     }),
   );
   const style = await page.addStyleTag({ content: rules.join('\n') });

@@ -27,19 +27,32 @@ export function tour(page: Page, { invitationLink }: Demo): Stop[] {
     ['check-in', at('/check-in')],
     ['check-in-answered', () => at('/check-in')().then(() => answerCheckIn(page))],
     ['check-in-history', at('/check-in/historial')],
-    ['progress', at('/progreso')],
+    [
+      'progress',
+      () =>
+        at('/progreso')().then(() =>
+          page
+            .getByRole('img', { name: /^Gráfica de/ })
+            .locator('svg')
+            .first()
+            .waitFor(),
+        ),
+    ],
     ['measurement', () => tap(/^Añadir registro/)],
     ['tracking', at('/seguimiento')],
     ['chat', at('/chat')],
     ['more', at('/mas')],
     ['profile', at('/perfil')],
     ['workout', at('/rutina')],
+    ['exercise', () => tap(/^Ver vídeo/)],
     ['reports', at('/informes')],
     ['report-form', () => tap('Subir informe')],
     ['notifications', at('/notificaciones')],
     ['disclaimer', at('/aviso')],
     ['privacy', at('/privacidad')],
     ['deletion', () => tap(/^Eliminar cuenta/)],
+    ['sign-out', at('/mas', 'Cerrar sesión')],
+    ['check-in-day', at('/check-in/historial', /Ánimo/i)],
     ['not-found', at('/no-existe')],
   ];
 }

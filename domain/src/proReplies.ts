@@ -25,7 +25,7 @@ export const signInLinkReply = z.object({ link: text });
 
 export const invitedReply = z.object({ code: text, link: text, careLinkId: text, expiresAt: text });
 
-export const invitationRecord = z.object({
+const invitationRecord = z.object({
   code: text,
   link: text,
   status: z.enum(['pending', 'accepted', 'expired', 'revoked']),
@@ -40,7 +40,7 @@ export type Invitation = z.infer<typeof invitationRecord>;
 
 export const invitationsReply = z.object({ invitations: z.array(invitationRecord) });
 
-export const careLinkSummary = z.object({
+const careLinkSummary = z.object({
   id: text,
   state: z.enum(['invited', 'expired', 'active', 'ended']),
   active: z.boolean(),
@@ -58,7 +58,7 @@ export type CareLinkSummary = z.infer<typeof careLinkSummary>;
 export const careLinksReply = z.object({ careLinks: z.array(careLinkSummary) });
 
 /** A place where the published plan was not followed, to keep what has already happened. */
-export const unchangedMeal = z.object({ date: text, slot, reason: z.enum(['past', 'logged']) });
+const unchangedMeal = z.object({ date: text, slot, reason: z.enum(['past', 'logged']) });
 export type UnchangedMeal = z.infer<typeof unchangedMeal>;
 
 export const publishReply = z.object({ plan: planRecord, unchanged: z.array(unchangedMeal) });
@@ -78,7 +78,7 @@ export const recordedMeal = z.object({
 });
 export type RecordedMeal = z.infer<typeof recordedMeal>;
 
-export const recordedDay = z.object({
+const recordedDay = z.object({
   date: text,
   adherence: z.nullable(number),
   waterMl: number,
@@ -88,7 +88,7 @@ export const recordedDay = z.object({
 });
 export type RecordedDay = z.infer<typeof recordedDay>;
 
-export const dishSwaps = z.object({
+const dishSwaps = z.object({
   title: text,
   planned: number,
   swapped: number,

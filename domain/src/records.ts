@@ -29,7 +29,7 @@ const optionalText = z.nullable(text);
 const record = <Shape extends z.core.$ZodShape>(shape: Shape) => z.object({ ...shape, rev: number });
 
 /** Which write made the current value, as much as is needed to judge the next one. */
-export const stampRecord = z.object({
+const stampRecord = z.object({
   clientId: text,
   atMs: number,
   deviceId: optionalText,
@@ -49,7 +49,7 @@ export const planRecord = record({
 });
 export type Plan = z.infer<typeof planRecord>;
 
-export const ingredientRecord = z.object({ name: text, qty: z.nullable(number), unit: text, aisle: z.enum(AISLES) });
+const ingredientRecord = z.object({ name: text, qty: z.nullable(number), unit: text, aisle: z.enum(AISLES) });
 export type Ingredient = z.infer<typeof ingredientRecord>;
 
 /** Never edited: a changed recipe is a new one. */
@@ -158,7 +158,7 @@ export const metricSettingRecord = record({
 });
 export type MetricSetting = z.infer<typeof metricSettingRecord>;
 
-export const exerciseRecord = z.object({
+const exerciseRecord = z.object({
   name: text,
   videoUrl: optionalText,
   sets: number,

@@ -150,8 +150,8 @@ test('history starts at the latest page, goes back a page at a time, and catches
 test('a picture is shrunk and sent with the text as its caption, from the gallery when the camera is denied', async () => {
   const { patient, thread } = await conversation();
   hardware.camera.granted = false;
-  hardware.gallery.picture = await placePicture();
   await openAppAs(patient, '/chat');
+  hardware.gallery.picture = await placePicture();
   await press('Adjuntar una foto');
   await press('Tomar foto');
   await press(/Elegir de la galería/);
@@ -168,9 +168,9 @@ test('a picture is shrunk and sent with the text as its caption, from the galler
 
 test('a picture that fails to upload asks for a tap, and holds up no other message', async () => {
   const { patient, thread } = await conversation();
-  hardware.gallery.picture = await placePicture();
   await openAppAs(patient, '/chat');
   hardware.intercept = ({ path }, send) => (path === '/api/uploads' ? Promise.reject(new Error('Reset')) : send());
+  hardware.gallery.picture = await placePicture();
   await press('Adjuntar una foto');
   await press('Galería');
   await screen.findByText('Foto lista para enviar');
@@ -187,10 +187,10 @@ test('a picture that fails to upload asks for a tap, and holds up no other messa
 
 test('a refused message stays in the thread with its text until it is dismissed', async () => {
   const { patient } = await conversation();
-  hardware.gallery.picture = await placePicture();
   await openAppAs(patient, '/chat');
   const refusal = () => Response.json({ error: { code: 'storage_quota', message: '' } }, { status: 413 });
   hardware.intercept = async ({ path }, send) => (path === '/api/uploads' ? refusal() : send());
+  hardware.gallery.picture = await placePicture();
   await press('Adjuntar una foto');
   await press('Galería');
   await screen.findByText('Foto lista para enviar');

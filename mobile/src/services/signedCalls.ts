@@ -3,7 +3,7 @@ import { callApi, NO_ANSWER, type Failure, type JsonCall, type Reply } from './h
 import { endSession, updateAccount } from './phoneData';
 
 /** A 401 signs the patient out and a "no care link" 403 clears the content. Says whether it was one of them. */
-export async function obeyGate(failure: Failure): Promise<boolean> {
+async function obeyGate(failure: Failure): Promise<boolean> {
   const { session } = sessionStore.getState();
   if (failure.code === 'unauthorized' || failure.code === 'account_deleted') await endSession(failure.code);
   else if (failure.code === 'no_care_link' && session) await updateAccount({ user: session.user, careLink: null });

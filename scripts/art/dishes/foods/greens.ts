@@ -16,7 +16,7 @@ const leaf = (light: string, dark: string, ragged: number) => (spot: Spot) =>
     within(LEAF, veins('#d5eda070')),
   ]);
 
-export const basilLeaf = leaf('#5fae3a', '#2f7c2a', 0);
+const basilLeaf = leaf('#5fae3a', '#2f7c2a', 0);
 
 const mintLeaf = leaf('#74c04e', '#38903c', 3);
 

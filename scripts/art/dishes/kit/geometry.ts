@@ -13,7 +13,7 @@ export function polar(radius: number, degrees: number): Point {
 }
 
 /** A curve that rounds every corner of a polygon. */
-export function rounded(points: Point[]): string {
+function rounded(points: Point[]): string {
   const middleAfter = (index: number) => {
     const [from, to] = [points.at(index)!, points[(index + 1) % points.length]!];
     return `${(from[0] + to[0]) / 2},${(from[1] + to[1]) / 2}`;

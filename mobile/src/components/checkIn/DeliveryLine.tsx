@@ -30,6 +30,6 @@ export function DeliveryLine({ checkIn }: { checkIn: CheckIn }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
   text: { flexShrink: 1 },
 });

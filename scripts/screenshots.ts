@@ -32,7 +32,7 @@ async function drawStrip(page: Page, stops: Stop[]) {
     await open();
     pictures.push(await photograph(page, STRIP[name]!));
   }
-  await (await contactSheet(pictures, pictures.length)).webp({ quality: 78 }).toFile(STRIP_FILE);
+  await (await contactSheet(pictures, pictures.length)).webp({ quality: 68, effort: 6 }).toFile(STRIP_FILE);
   console.log(`Wrote ${STRIP_FILE}`);
 }
 

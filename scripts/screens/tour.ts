@@ -13,12 +13,21 @@ export function tour(page: Page, { invitationLink }: Demo): Stop[] {
     await page.getByRole('heading').first().waitFor();
     if (button) await tap(button);
   };
+  async function startTheDay() {
+    await signIn(page, DEMO_SIGN_IN);
+    await tap('Marcar como hecha: Desayuno');
+    await tap(/250.ml/);
+    for (const notice of await page.getByRole('button', { name: 'Ocultar el aviso de ayer' }).all())
+      await notice.click();
+    await page.getByRole('button', { name: 'Deshacer' }).waitFor({ state: 'hidden' });
+  }
+
   return [
     ['welcome', at('/')],
     ['sign-in', () => tap('Ya tengo cuenta')],
     ['invitation', at(invitationLink)],
     ['deletion-page', at('/eliminar-cuenta')],
-    ['today', () => signIn(page, DEMO_SIGN_IN).then(() => page.getByText('Adherencia').waitFor())],
+    ['today', startTheDay],
     ['water', () => tap(/^Agua: /)],
     ['meal', at('/', /^Cena · /)],
     ['alternatives', at('/', /^\d+ alternativas: (Almuerzo|Comida|Cena)/)],

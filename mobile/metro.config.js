@@ -11,6 +11,8 @@ config.transformer.getTransformOptions = async () => ({
 const LEFT_OUT = [
   // zod's messages in every language.
   [/[\\/]zod[\\/]/, /\/locales\/index\.c?js$/],
+  // zod's schema compiler, serializer and JSON Schema writer.
+  [/[\\/]zod[\\/]/, /\/(compile|serialize|[a-z-]*json-schema[a-z-]*)\.c?js$/],
   // Paper's own icon font: the calendar draws Ionicons.
   [/[\\/]react-native-paper[\\/]/, /vector-icons\//],
 ];

@@ -36,15 +36,18 @@ export function OptionsPage({ meal }: { meal: DayMeal }) {
   const lastEaten = useLastEaten(meal);
   const flow = useSwapFlow(meal, goBack);
   const [typed, setTyped] = useState('');
-  const cardCount = useDeferredValue(Infinity, CARDS_DRAWN_FIRST);
-  if (flow.offer) return <RepeatPage offer={flow.offer} onDecline={goBack} />;
 
   const canSearch = options.length > OPTIONS_WITHOUT_SEARCH;
   const query = canSearch ? typed.trim() : '';
-  const shown = options.flatMap((option) => {
+  const cards = options.flatMap((option) => {
     const found = searchDish(recipeIn({ recipes }, option.recipeId), query);
-    return found ? [{ option, found }] : [];
+    if (!found) return [];
+    const props = { meal, option, flow, atHome, found, lastEaten: lastEaten.get(option.title) };
+    return <OptionCard key={optionSlug(option)} {...props} />;
   });
+  // A choice leaves this page, so it must not wait for every card to be redrawn first.
+  const drawn = useDeferredValue(cards, cards.slice(0, CARDS_DRAWN_FIRST));
+  if (flow.offer) return <RepeatPage offer={flow.offer} onDecline={goBack} />;
 
   return (
     <StackPage title={t('title')} subtitle={mealOnText(meal, today)}>
@@ -69,15 +72,9 @@ export function OptionsPage({ meal }: { meal: DayMeal }) {
           onChangeText={setTyped}
         />
       )}
-      {shown.length > 0 ? (
+      {cards.length > 0 ? (
         <View role="list" style={styles.list}>
-          {shown.slice(0, cardCount).map(({ option, found }) => (
-            <OptionCard
-              key={optionSlug(option)}
-              {...{ meal, option, flow, atHome, found }}
-              lastEaten={lastEaten.get(option.title)}
-            />
-          ))}
+          {drawn}
         </View>
       ) : (
         <EmptyState

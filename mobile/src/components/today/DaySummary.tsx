@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { dayAdherence } from '@miplan/domain/adherence';
 import type { Day } from '@miplan/domain/days';
 import { totalKcal, type DayMeal } from '@miplan/domain/meals';
@@ -13,6 +13,9 @@ import { openMeal } from '@/hooks/mealPhotoDraft';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { numberText, percentText, slotName } from '@/i18n/format';
 import { corner, space, themedStyles, TOUCH_TARGET } from '@/theme';
+
+const FIGURES_WIDTH = 118;
+const NARROW_WIDTH = 360;
 
 function NextMeal({ meal, isToday }: { meal: DayMeal | undefined; isToday: boolean }) {
   const { t } = useTranslation('today');
@@ -47,12 +50,13 @@ export function DaySummary({ day, meals }: { day: Day; meals: readonly DayMeal[]
   const { t } = useTranslation('today');
   const styles = useStyles();
   const today = useCurrentDay();
+  const { width, fontScale } = useWindowDimensions();
   const adherence = day <= today ? dayAdherence(meals) : null;
   return (
     <GradientCard>
       <View style={styles.top}>
-        <View style={styles.figures}>
-          <Text variant="hero" tone="heroText">
+        <View style={[styles.figures, { flexBasis: FIGURES_WIDTH * fontScale }]}>
+          <Text variant="hero" tone="heroText" style={width < NARROW_WIDTH && styles.narrowTotal}>
             {meals.length > 0 ? numberText(totalKcal(meals), 0) : '–'}
             <Text variant="strong" tone="heroCaption">
               {` ${t('kcal')}`}
@@ -83,7 +87,7 @@ export function DaySummary({ day, meals }: { day: Day; meals: readonly DayMeal[]
 
 const useStyles = themedStyles((colors) => ({
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: space.md },
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 6 },
+  figures: { flexGrow: 1, flexShrink: 1, gap: 6 },
   next: {
     minHeight: TOUCH_TARGET + 6,
     flexDirection: 'row',
@@ -94,5 +98,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: corner.control,
     backgroundColor: colors.heroInset,
   },
+  narrowTotal: { fontSize: 30, lineHeight: 36 },
   words: { flex: 1 },
 }));

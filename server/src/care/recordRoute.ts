@@ -4,13 +4,21 @@ import { resolveMeals, type DayMeal, type TitleOf } from '@miplan/domain/meals';
 import { recordReply, type DishSwaps, type RecordedMeal } from '@miplan/domain/proReplies';
 import type { Stamp } from '@miplan/domain/records';
 import { drunkMl, waterGoalOn } from '@miplan/domain/water';
+import { readTogether } from '../db/records';
 import { readReports } from '../files/reportRoutes';
 import { openTo } from '../http/access';
 import { idParams, rangeQuery, readRange, todayOf, type Api } from '../http/api';
-import { readMeals, readMealStates, readPlan, recipesOf, titlesOf } from '../plans/planQueries';
+import { readPlanRange, readTitles } from '../plans/planQueries';
 import type { Services } from '../services';
 import { readCheckIns, readMetricEntries } from '../tracking/trackingRoutes';
 import { readWater } from '../tracking/waterRoutes';
+
+const readTracked = readTogether({
+  water: readWater,
+  checkIns: readCheckIns,
+  metrics: readMetricEntries,
+  reports: readReports,
+});
 
 const withoutStamp = <Row extends { stamp: Stamp }>({ stamp: _stamp, ...row }: Row) => row;
 
@@ -59,16 +67,9 @@ export function recordRoute(api: Api, { database: { db }, now }: Services): void
     const range = readRange(query, today);
     // A week's figure is the patient's own, even where the range cuts the week.
     const wholeWeeks = { from: mondayOf(range.from), to: shiftDay(mondayOf(range.to), 6) };
-    const [[plan], prescribed, states, water, checkIns, metrics, reports] = await Promise.all([
-      readPlan(db, id),
-      readMeals(db, id, wholeWeeks),
-      readMealStates(db, id, wholeWeeks),
-      readWater(db, id, range),
-      readCheckIns(db, id, range),
-      readMetricEntries(db, id, range),
-      readReports(db, id),
-    ]);
-    const titleOf = titlesOf(await recipesOf(db, id, prescribed));
+    const { plans, prescribed, states } = await readPlanRange(db, id, wholeWeeks);
+    const { water, checkIns, metrics, reports } = await readTracked(db, id, range);
+    const titleOf = await readTitles(db, id, prescribed);
     const stateById = new Map(states.map((state) => [state.mealId, state]));
     const meals = resolveMeals(prescribed, (mealId) => stateById.get(mealId), titleOf);
     const [mealsOn, waterOn, checkInsOn] = [byDate(meals), byDate(water), byDate(checkIns.map(withoutStamp))];
@@ -76,7 +77,7 @@ export function recordRoute(api: Api, { database: { db }, now }: Services): void
       date,
       adherence: dayAdherence(mealsOn(date)),
       waterMl: drunkMl(waterOn(date)),
-      waterGoalMl: waterGoalOn(plan, date),
+      waterGoalMl: waterGoalOn(plans[0], date),
       checkIn: checkInsOn(date)[0] ?? null,
       meals: mealsOn(date).map((meal) => recordedMeal(meal, titleOf)),
     }));

@@ -28,7 +28,7 @@ export interface Database extends Omit<Engine, 'pool'> {
 
 const MIGRATION_LOCK = 7_412_001;
 
-function onceEach<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
+export function onceEach<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
   const made = new WeakMap<Key, Value>();
   return (key) => made.get(key) ?? (made.set(key, make(key)).get(key) as Value);
 }

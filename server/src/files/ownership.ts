@@ -4,7 +4,7 @@ import { eq, lte, sql, type SQL } from 'drizzle-orm';
 import { fileTrash } from '../db/accountTables';
 import { files, mealStates, messages, reports } from '../db/careTables';
 import type { Db } from '../db/database';
-import { batchesOf, type Turn } from '../db/records';
+import type { Turn } from '../db/records';
 import { Refusal } from '../http/refusals';
 import type { Services } from '../services';
 import type { ReadyFile } from './store';
@@ -33,10 +33,11 @@ export const isAttached = sql`(
 
 /** Deletes rows of `files`. Their bytes go at the next `emptyTrash`. */
 export async function discardFiles(tx: Db, where: SQL): Promise<void> {
-  const discarded = await tx.delete(files).where(where).returning({ storeKey: files.storeKey });
-  for (const batch of batchesOf(discarded)) {
-    await tx.insert(fileTrash).values(batch.map(({ storeKey }) => ({ storeKey, dueAt: new Date(0) })));
-  }
+  const discarded = tx.$with('discarded').as(tx.delete(files).where(where).returning({ storeKey: files.storeKey }));
+  await tx
+    .with(discarded)
+    .insert(fileTrash)
+    .select(sql`select store_key, 'epoch' from discarded`);
 }
 
 async function destroy({ database, store }: Services, storeKey: string): Promise<void> {

@@ -27,18 +27,18 @@ export function replyCache(api: Api) {
   const timer = setInterval(age, GENERATION_MS).unref();
   api.addHook('onClose', async () => clearInterval(timer));
 
-  async function gzippedReply(owner: string, tag: string, make: () => Promise<unknown>): Promise<Buffer> {
+  async function gzippedReply(owner: string, tag: string, make: () => Promise<string>): Promise<Buffer> {
     const kept = recent.get(owner) ?? older.get(owner);
     if (kept?.tag === tag) return kept.gzipped;
     // Copied, since zlib's result is a view of a larger buffer.
-    const gzipped = Buffer.from(await compress(JSON.stringify(await make()), { level: constants.Z_BEST_SPEED }));
+    const gzipped = Buffer.from(await compress(await make(), { level: constants.Z_BEST_SPEED }));
     recentBytes += gzipped.length - (recent.get(owner)?.gzipped.length ?? 0);
     recent.set(owner, { tag, gzipped });
     if (recentBytes > GENERATION_BYTES) age();
     return gzipped;
   }
 
-  return async (reply: FastifyReply, owner: string, tag: string, make: () => Promise<unknown>) => {
+  return async (reply: FastifyReply, owner: string, tag: string, make: () => Promise<string>) => {
     const gzipped = await gzippedReply(owner, tag, make);
     reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
     if (!ACCEPTS_GZIP.test(reply.request.headers['accept-encoding'] ?? '')) return reply.send(gunzipSync(gzipped));

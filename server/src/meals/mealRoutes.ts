@@ -10,7 +10,7 @@ import { matching, recordReader, saveRecords, type Turn } from '../db/records';
 import { findFile, unknownFile } from '../files/ownership';
 import type { Api } from '../http/api';
 import { notFound, Refusal } from '../http/refusals';
-import { readPlan, recipesOf, titlesOf } from '../plans/planQueries';
+import { readPlan, readTitles } from '../plans/planQueries';
 import { spanning } from '../plans/revision';
 import type { Services } from '../services';
 import { refuseFuture, writeRoute, type WriteKind } from '../sync/patientWrites';
@@ -45,7 +45,7 @@ async function findMeal(db: Db, careLinkId: string, mealId: string) {
 async function openMeal({ tx, careLinkId }: Turn, mealId: string): Promise<OpenMeal> {
   const { meal, state } = await findMeal(tx, careLinkId, mealId);
   const contents = [meal, ...(await readEarlier(tx).execute({ careLinkId, mealId }))];
-  return { meal, state, contents, titleOf: titlesOf(await recipesOf(tx, careLinkId, contents)) };
+  return { meal, state, contents, titleOf: await readTitles(tx, careLinkId, contents) };
 }
 
 function firstOffered(contents: Content[], alternativeId: string | null, titleOf: TitleOf): MealOption | undefined {

@@ -1,15 +1,17 @@
 import type { TitleOf } from '@miplan/domain/meals';
-import type { PrescribedMeal, Recipe } from '@miplan/domain/records';
+import type { PrescribedMeal } from '@miplan/domain/records';
 import { and, sql } from 'drizzle-orm';
 import { meals, mealStates, plans, recipes } from '../db/careTables';
 import { prepared, type Db } from '../db/database';
-import { inRange, ownedBy, recordReader } from '../db/records';
+import { inRange, ownedBy, readTogether, recordReader } from '../db/records';
 
 export const readPlan = recordReader(plans);
 
-export const readMeals = recordReader(meals, inRange(meals.date));
-
-export const readMealStates = recordReader(mealStates, inRange(mealStates.date));
+export const readPlanRange = readTogether({
+  plans: readPlan,
+  prescribed: recordReader(meals, inRange(meals.date)),
+  states: recordReader(mealStates, inRange(mealStates.date)),
+});
 
 /** One of these rises whenever a range's meals, choices or logs change. */
 export const readPlanRevs = prepared((db) =>
@@ -26,19 +28,31 @@ export const readPlanRevs = prepared((db) =>
     .where(ownedBy(plans)),
 );
 
-export const readRecipes = recordReader(recipes, sql`${recipes.id} = any(${sql.placeholder('ids')}::uuid[])`);
+const isListed = sql`${recipes.id} = any(${sql.placeholder('ids')}::uuid[])`;
+
+export const readRecipes = recordReader(recipes, isListed);
+
+const findTitles = prepared((db) =>
+  db
+    .select({ id: recipes.id, title: recipes.title })
+    .from(recipes)
+    .where(and(ownedBy(recipes), isListed)),
+);
 
 type Servings = Pick<PrescribedMeal, 'recipeId' | 'alternatives'>;
 
-export const recipeIdsOf = (contents: Servings[]): string[] =>
-  contents.flatMap((content) => [content, ...content.alternatives]).map(({ recipeId }) => recipeId);
-
 /** Every option's recipe, once. */
-export function recipesOf(db: Db, careLinkId: string, contents: Servings[], moreIds: string[] = []): Promise<Recipe[]> {
-  return readRecipes(db, careLinkId, { ids: [...new Set([...recipeIdsOf(contents), ...moreIds])] });
+export function recipeIdsOf(contents: Servings[]): Set<string> {
+  const ids = new Set<string>();
+  for (const { recipeId, alternatives } of contents) {
+    ids.add(recipeId);
+    for (const alternative of alternatives) ids.add(alternative.recipeId);
+  }
+  return ids;
 }
 
-export function titlesOf(found: Recipe[]): TitleOf {
+export async function readTitles(db: Db, careLinkId: string, contents: Servings[]): Promise<TitleOf> {
+  const found = await findTitles(db).execute({ careLinkId, ids: [...recipeIdsOf(contents)] });
   const titles = new Map(found.map(({ id, title }) => [id, title]));
   return (id) => titles.get(id) ?? '';
 }

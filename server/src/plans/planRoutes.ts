@@ -16,7 +16,7 @@ import { replyCache } from '../http/replyCache';
 import { digestOf } from '../secrets';
 import type { Services } from '../services';
 import { takeTurn } from '../sync/turns';
-import { readMeals, readMealStates, readPlan, readPlanRevs, readRecipes, recipesOf, titlesOf } from './planQueries';
+import { readPlanRange, readPlanRevs, readRecipes, recipeIdsOf } from './planQueries';
 import { publishPlan } from './publishing';
 
 const id = z.string();
@@ -35,41 +35,62 @@ const planReply = z.object({
   waterGoals: z.record(z.string(), z.number()),
 });
 
+// Field by field: spreading these objects took a tenth of the whole read.
 function plannedMealOf(
   { prescribed, chosen, log }: DayMeal,
   planId: string,
   patientId: string,
 ): z.infer<typeof plannedMeal> {
-  const { removed: _removed, ...meal } = prescribed;
-  const plannedMealId = meal.id;
+  const { id: plannedMealId, date, slot, time, recipeId, portionText, kcal, planVersion, rev } = prescribed;
+  const alternatives = prescribed.alternatives.map((other) => ({
+    id: other.id,
+    plannedMealId,
+    recipeId: other.recipeId,
+    portionText: other.portionText,
+    kcal: other.kcal,
+  }));
   return {
-    ...meal,
+    id: plannedMealId,
     planId,
+    date,
+    slot,
+    time,
+    recipeId,
+    portionText,
+    kcal,
+    planVersion,
+    rev,
+    alternatives,
     chosenAlternativeId: chosen.alternativeId,
-    alternatives: meal.alternatives.map((alternative) => ({ ...alternative, plannedMealId })),
-    log: log && { ...log, id: log.clientId, plannedMealId, patientId },
+    log: log && { id: log.clientId, plannedMealId, patientId, ...log },
   };
 }
 
-async function planOfRange(db: Db, careLink: CareLink, range: DayRange): Promise<z.infer<typeof planReply>> {
-  const { id, patientId } = careLink;
-  const [[plan], states, all] = await Promise.all([
-    readPlan(db, id),
-    readMealStates(db, id, range),
-    readMeals(db, id, range),
-  ]);
-  if (!plan) return { plan: null, meals: [], recipes: [], waterGoals: {} };
-  const prescribed = all.filter(({ removed }) => !removed);
-  const loggedIds = states.flatMap(({ log }) => log?.recipeId ?? []);
-  const recipes = await recipesOf(db, id, prescribed, loggedIds);
+const NO_PLAN = JSON.stringify({ plan: null, meals: [], recipes: [], waterGoals: {} });
+
+/** The reply as JSON. Recipes are most of it, and pass from the database as text. */
+async function planOfRange(db: Db, { id, patientId }: CareLink, range: DayRange): Promise<string> {
+  const {
+    plans: [plan],
+    states,
+    prescribed,
+  } = await readPlanRange(db, id, range);
+  if (!plan) return NO_PLAN;
   const stateById = new Map(states.map((state) => [state.mealId, state]));
-  const meals = resolveMeals(prescribed, (mealId) => stateById.get(mealId), titlesOf(recipes));
-  return {
+  const meals = resolveMeals(
+    prescribed,
+    (mealId) => stateById.get(mealId),
+    () => '',
+  );
+  const ids = recipeIdsOf(meals.map((meal) => meal.prescribed));
+  for (const { log } of meals) if (log) ids.add(log.recipeId);
+  const recipes = await readRecipes.asText(db, id, { ids: [...ids] });
+  const rest: Omit<z.infer<typeof planReply>, 'recipes'> = {
     plan: { ...plan, patientId },
     meals: meals.map((meal) => plannedMealOf(meal, plan.id, patientId)),
-    recipes,
     waterGoals: Object.fromEntries(listDays(range).map((day) => [day, waterGoalOn(plan, day)])),
   };
+  return `${JSON.stringify(rest).slice(0, -1)},"recipes":${recipes}}`;
 }
 
 /** For a route that checks its own body, to name faults of every kind together. Its schema only describes it. */

@@ -4,10 +4,10 @@ import type { Day } from '@miplan/domain/days';
 import type { PlanFile } from '@miplan/domain/planFile';
 import { earlierMeals, meals, plans, recipes } from '../db/careTables';
 import { only } from '../db/database';
-import { batchesOf, saveRecords, type Turn } from '../db/records';
+import { addRows, saveRecords, type Turn } from '../db/records';
 import type { MediaLibrary } from '../files/mediaRoutes';
 import { digestOf } from '../secrets';
-import { readMeals, readMealStates, readPlan, recipeIdsOf } from './planQueries';
+import { readPlanRange, recipeIdsOf } from './planQueries';
 import { reviseMeals, reviseWaterGoals, spanning } from './revision';
 
 const LAST_DAY = '9999-12-31';
@@ -43,12 +43,15 @@ function readContent(careLinkId: string, file: PlanFile, library: MediaLibrary) 
 }
 
 export async function publishPlan(turn: Turn, file: PlanFile, library: MediaLibrary, today: Day, nowMs: number) {
-  const { tx, careLinkId, rev } = turn;
+  const { tx, careLinkId } = turn;
   const onward = { from: file.startDate, to: LAST_DAY };
-  const [held] = await readPlan(tx, careLinkId);
-  const states = await readMealStates(tx, careLinkId, onward);
+  const {
+    plans: [held],
+    states,
+    prescribed,
+  } = await readPlanRange(tx, careLinkId, onward);
   const loggedIds = new Set(states.filter(({ log }) => log).map(({ mealId }) => mealId));
-  const heldMeals = { meals: await readMeals(tx, careLinkId, onward), loggedIds, today };
+  const heldMeals = { meals: prescribed, loggedIds, today };
 
   const version = (held?.version ?? 0) + 1;
   const { wantedMeals, wantedRecipes } = readContent(careLinkId, file, library);
@@ -61,16 +64,11 @@ export async function publishPlan(turn: Turn, file: PlanFile, library: MediaLibr
   };
   if (held && saved.length === 0 && isDeepStrictEqual(held, { ...held, ...terms })) return { plan: held, unchanged };
 
-  const usedIds = new Set(recipeIdsOf(saved));
-  for (const batch of batchesOf(wantedRecipes.filter(({ id }) => usedIds.has(id)))) {
-    await tx
-      .insert(recipes)
-      .values(batch.map((recipe) => ({ ...recipe, careLinkId, rev })))
-      .onConflictDoNothing();
-  }
-  for (const batch of batchesOf(replaced)) {
-    await tx.insert(earlierMeals).values(batch.map((meal) => ({ ...meal, careLinkId, mealId: meal.id })));
-  }
+  const usedIds = recipeIdsOf(saved);
+  const usedRecipes = wantedRecipes.filter(({ id }) => usedIds.has(id));
+  const earlier = replaced.map((meal) => ({ ...meal, mealId: meal.id }));
+  await addRows(turn, recipes, usedRecipes);
+  await addRows(turn, earlierMeals, earlier);
   await saveRecords(turn, meals, saved);
   const plan = { id: held?.id ?? randomUUID(), ...terms, version, updatedAt: new Date(nowMs).toISOString() };
   return { plan: only(await saveRecords(turn, plans, [plan])), unchanged };

@@ -2,7 +2,7 @@ import { writeReply, type Changes } from '@miplan/domain/changes';
 import { believableMoment, dayOf, offsetOf, type Day } from '@miplan/domain/days';
 import type { Arrival } from '@miplan/domain/stamps';
 import type { WriteHeader } from '@miplan/domain/writes';
-import { and, eq, notExists, sql } from 'drizzle-orm';
+import { and, eq, notExists, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod/mini';
 import type { Patient } from '../accounts/sessions';
 import { receipts } from '../db/careTables';
@@ -18,11 +18,16 @@ export interface PatientTurn extends Turn {
   patientId: string;
 }
 
-/** One kind of write. Both functions give the records that it concerns, as they stand. */
+/** The values of the placeholders in `withTurn` and `isUndisturbed`. */
+type Opening = { careLinkId: string; clientId: string; utcOffset: number; lastRev: number };
+
+/** One kind of write. Its functions give the records that it concerns, as they stand. */
 export interface WriteKind<Body extends WriteHeader> {
   summary: string;
   body: z.ZodMiniType<Body>;
   apply(turn: PatientTurn, arrival: Arrival<Body>): Promise<Changes>;
+  /** The usual case in one statement, with no transaction around it. When it gives nothing, it has changed nothing. */
+  shortcut?(db: Db, opening: Opening, write: Body): Promise<Changes | undefined>;
   /** Answers a repeat. */
   current(db: Db, careLinkId: string, write: Body): Promise<Changes>;
 }
@@ -31,24 +36,37 @@ const receiptOf = (db: Db) => db.select().from(receipts).where(matching(receipts
 
 const findReceipt = prepared(receiptOf);
 
-/** Takes the care link's lock and files the receipt in one round trip. Gives no row for a repeat or an ended link. */
-const beginWrite = prepared((db) => {
+/**
+ * The start of a statement that takes the care link's lock and files the write's receipt. `turn` then has one row, with
+ * the new `rev`; or none for a repeat, an ended link or a failed `condition`.
+ */
+export function withTurn(db: Db, condition?: SQL) {
+  const isOpen = and(eq(careLinks.id, sql.placeholder('careLinkId')), eq(careLinks.state, 'active'));
   const link = db.$with('link').as(
     db
       .update(careLinks)
       .set({ rev: nextRev, utcOffset: sql`${sql.placeholder('utcOffset')}` })
-      .where(
-        and(eq(careLinks.id, sql.placeholder('careLinkId')), eq(careLinks.state, 'active'), notExists(receiptOf(db))),
-      )
+      .where(and(isOpen, notExists(receiptOf(db)), condition))
       .returning({ id: careLinks.id, rev: careLinks.rev }),
   );
-  return db
-    .with(link)
-    .insert(receipts)
-    .select(sql`select id, ${sql.placeholder('clientId')}::uuid from link`)
-    .onConflictDoNothing()
-    .returning({ rev: sql<number>`(select rev from link)` });
-});
+  const turn = db.$with('turn').as(
+    db
+      .insert(receipts)
+      .select(sql`select id, ${sql.placeholder('clientId')}::uuid from link`)
+      .onConflictDoNothing()
+      .returning({ rev: sql`(select rev from link)`.as('rev') }),
+  );
+  return db.with(link, turn);
+}
+
+const beginWrite = prepared((db) =>
+  withTurn(db)
+    .select({ rev: sql<number>`rev` })
+    .from(sql`turn`),
+);
+
+/** A statement's reads predate its wait for the lock, so they hold only if no other write has committed meanwhile. */
+export const isUndisturbed = eq(careLinks.rev, sql.placeholder('lastRev'));
 
 export function refuseFuture(date: Day, { at }: WriteHeader): void {
   if (date > dayOf(at))
@@ -58,7 +76,7 @@ export function refuseFuture(date: Day, { at }: WriteHeader): void {
 /** Applies a write exactly once, however often it is sent. */
 export async function applyWrite<Body extends WriteHeader>(
   { database, now }: Services,
-  { careLink, user }: Patient,
+  { careLink, user, rev }: Patient,
   kind: WriteKind<Body>,
   body: Body,
 ): Promise<Changes & { clientId: string }> {
@@ -69,8 +87,12 @@ export async function applyWrite<Body extends WriteHeader>(
   const { clientId } = body;
   const arrivedMs = now();
   const write = { ...body, at: believableMoment(body.at, arrivedMs) };
+  const opening = { careLinkId, clientId, utcOffset: offsetOf(write.at), lastRev: rev };
+  const quick = await kind.shortcut?.(database.db, opening, write);
+  if (quick) return { clientId, ...quick };
+
   const changes = await database.transaction(async (tx) => {
-    const [begun] = await beginWrite(tx).execute({ careLinkId, clientId, utcOffset: offsetOf(write.at) });
+    const [begun] = await beginWrite(tx).execute(opening);
     if (begun) return kind.apply({ tx, careLinkId, rev: begun.rev, patientId: user.id }, { write, arrivedMs });
     const [receipt] = await findReceipt(tx).execute({ careLinkId, clientId });
     if (!receipt) throw noCareLink();

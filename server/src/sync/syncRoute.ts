@@ -3,7 +3,7 @@ import { and, gt, lte, sql } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import * as tables from '../db/careTables';
 import type { Db } from '../db/database';
-import { recordReader, type SyncedTable } from '../db/records';
+import { readTogether, recordReader, type SyncedTable } from '../db/records';
 import { countQuery, type Api } from '../http/api';
 import type { Services } from '../services';
 
@@ -12,9 +12,7 @@ const REVS_PER_PAGE = 5000;
 const changedIn = <Table extends SyncedTable>(table: Table) =>
   recordReader(table, and(gt(table.rev, sql.placeholder('since')), lte(table.rev, sql.placeholder('cursor'))));
 
-type Reader<Name extends Collection> = (db: Db, careLinkId: string, revs: object) => Promise<RowOf<Name>[]>;
-
-const READERS: { [Name in Exclude<Collection, 'messages'>]: Reader<Name> } = {
+const readCollections = readTogether<{ [Name in Exclude<Collection, 'messages'>]: RowOf<Name> }>({
   plans: changedIn(tables.plans),
   recipes: changedIn(tables.recipes),
   meals: changedIn(tables.meals),
@@ -27,13 +25,11 @@ const READERS: { [Name in Exclude<Collection, 'messages'>]: Reader<Name> } = {
   routines: changedIn(tables.routines),
   reports: changedIn(tables.reports),
   threads: changedIn(tables.threads),
-};
+});
 
 /** A row that changes meanwhile moves past `cursor`, and so comes with the next sync. */
 async function readChanges(db: Db, careLinkId: string, revs: { since: number; cursor: number }): Promise<Changes> {
-  const collections = await Promise.all(
-    Object.entries(READERS).map(async ([name, read]) => [name, await read(db, careLinkId, revs)] as const),
-  );
+  const collections = Object.entries(await readCollections(db, careLinkId, revs));
   return Object.fromEntries(collections.filter(([, rows]) => rows.length > 0));
 }
 

@@ -4,9 +4,13 @@ const inKnownCentury = z.refine<string>((text) => text >= '1900' && text < '2200
 
 export const dayField = z.iso.date('must be a real date, as YYYY-MM-DD').check(inKnownCentury);
 
+/** It has no latest year: a clock that runs ahead must not get its writes refused. */
 export const momentField = z.iso
   .datetime({ offset: true, error: 'must be a moment with its offset, such as 2027-01-13T21:30:00.000-05:00' })
-  .check(z.maxLength(35, 'must have at most nine decimals'), inKnownCentury);
+  .check(
+    z.maxLength(35, 'must have at most nine decimals'),
+    z.refine((text) => text >= '1900', 'must not be before 1900'),
+  );
 
 export const idField = z.guid('must be a uuid').check(z.toLowerCase());
 

@@ -20,6 +20,7 @@ describe('invitations', () => {
   });
 
   test('one lasts 14 days, unless it says otherwise', async () => {
+    await expectRefusal(clinic.invite({ expiresAt: '9999-12-31T23:00:00-06:00' }), 400, 'invalid_input', 'too far');
     const [usual, long] = [await clinic.invite(), await clinic.invite({ expiresAt: '2027-03-01T00:00:00+01:00' })];
     clock.advance(14 * FULL_DAY_MS - 1);
     await validate(usual.code);

@@ -66,7 +66,9 @@ describe('two writes to one record', () => {
 test('a moment over a day ahead is taken as now, in its own offset', async () => {
   const { submit } = await readyToWrite(enrol);
   const entryAt = async (at) => (await submit('POST /water', { at })).water[0];
-  expect(await entryAt('2037-05-05T10:00:00-06:00')).toMatchObject({ date: TODAY, at: clock.moment(-360) });
+  for (const year of [2037, 2200, 9999]) {
+    expect(await entryAt(`${year}-12-31T23:00:00-06:00`)).toMatchObject({ date: TODAY, at: clock.moment(-360) });
+  }
   expect((await entryAt(new Date(clock.ms + FULL_DAY_MS).toISOString())).date).toBe('2027-01-14');
   expect((await entryAt('1970-01-01T00:00:00Z')).date).toBe('1970-01-01');
 });

@@ -8,8 +8,8 @@ import {
   emailField,
   validateReply,
 } from '@miplan/domain/accounts';
-import { FULL_DAY_MS } from '@miplan/domain/days';
-import { momentField } from '@miplan/domain/fields';
+import { dayOf, FULL_DAY_MS } from '@miplan/domain/days';
+import { dayField, momentField } from '@miplan/domain/fields';
 import { invitationsReply, invitedReply } from '@miplan/domain/proReplies';
 import { desc, eq } from 'drizzle-orm';
 import * as z from 'zod/mini';
@@ -36,7 +36,8 @@ import {
 const INVITATION_DAYS = 14;
 
 const withCode = z.object({ code: codeField });
-const invitationBody = z.nullish(z.object({ patientEmail: z.nullish(emailField), expiresAt: z.nullish(momentField) }));
+const expiryField = momentField.check(z.refine((at) => dayField.safeParse(dayOf(at)).success, 'is too far ahead'));
+const invitationBody = z.nullish(z.object({ patientEmail: z.nullish(emailField), expiresAt: z.nullish(expiryField) }));
 
 const newCode = () =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');

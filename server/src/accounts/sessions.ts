@@ -26,28 +26,38 @@ export type Account = Patient | { tokenHash: string; user: User; careLink: null 
 
 export const unauthorized = () => new Refusal('unauthorized', 'This call needs a valid token');
 
-const readSession = prepared((db) =>
-  db
+/** Lateral joins are look-ups by key, even when they are planned while a table has only a row or two. */
+const readSession = prepared((db) => {
+  const user = db.select().from(users).where(eq(users.id, sessions.userId)).limit(1).as('account');
+  const isOwn = and(eq(careLinks.patientId, sessions.userId), sql`${careLinks.state} = 'active'`);
+  const link = db.select().from(careLinks).where(isOwn).limit(1).as('link');
+  const professional = db
+    .select()
+    .from(professionals)
+    .where(eq(professionals.id, link.professionalId))
+    .limit(1)
+    .as('professional');
+  return db
     .select({
       usedAt: sessions.usedAt,
       user: {
-        id: users.id,
-        email: users.email,
-        displayName: users.displayName,
-        locale: users.locale,
-        createdAt: users.createdAt,
-        hasPassword: sql<boolean>`${users.passwordHash} is not null`,
+        id: user.id,
+        email: user.email,
+        displayName: user.displayName,
+        locale: user.locale,
+        createdAt: user.createdAt,
+        hasPassword: sql<boolean>`${user.passwordHash} is not null`,
       },
-      link: { id: careLinks.id, rev: careLinks.rev, utcOffset: careLinks.utcOffset },
-      professional: { id: professionals.id, name: professionals.name },
+      link: { id: link.id, rev: link.rev, utcOffset: link.utcOffset },
+      professional: { id: professional.id, name: professional.name },
       epoch: sql<string>`(select epoch from ${installation} where id = 1)`,
     })
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(careLinks, and(eq(careLinks.patientId, users.id), sql`${careLinks.state} = 'active'`))
-    .leftJoin(professionals, eq(professionals.id, careLinks.professionalId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
-);
+    .crossJoinLateral(user)
+    .leftJoinLateral(link, sql`true`)
+    .leftJoinLateral(professional, sql`true`)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')));
+});
 
 export async function accountOfSession({ database: { db }, now }: Services, tokenHash: string): Promise<Account> {
   const [session] = await readSession(db).execute({ tokenHash });

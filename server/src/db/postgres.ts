@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Engine, Subscriber } from './database';
+import { PLANNER_SETTINGS } from './planner';
 
 const RECONNECT_MS = 1000;
 
@@ -12,9 +13,10 @@ export function openPostgres(connectionString: string): Engine {
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    // JIT compilation takes longer than any query here.
     // The time-out frees the locks of an instance that vanished in the middle of a write.
-    options: '-c datestyle=ISO -c jit=off -c idle_in_transaction_session_timeout=60s',
+    options: [...PLANNER_SETTINGS, 'datestyle=ISO', 'idle_in_transaction_session_timeout=60s']
+      .map((setting) => `-c ${setting}`)
+      .join(' '),
   };
   const pool = new pg.Pool({ ...config, max: 16 });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

@@ -5,12 +5,19 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** A mail server on loopback that files each mail in `mailDir`, where any process can read it. */
+/**
+ * A mail server on loopback that files each mail in `mailDir`, where any process can read it. It refuses an address
+ * such as `refuse-550@example.com`, with that code.
+ */
 export async function startSmtp(mailDir: string) {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, done) {
+      const responseCode = Number(/^refuse-(\d{3})@/.exec(address)?.[1]);
+      done(responseCode ? Object.assign(new Error(`No mail for ${address}`), { responseCode }) : undefined);
+    },
     async onData(stream, { envelope }, done) {
       const mail = { to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) };
       const file = join(mailDir, `${Date.now()}-${randomUUID()}`);

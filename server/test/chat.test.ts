@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { serverFrame } from '@miplan/domain/chatFrames';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { expectRefusal, JPEG, PASSWORD, PDF, stageForFile } from './stage';
 
 const { as, clinic, enrol, header, openSocket, signIn } = await stageForFile();
@@ -94,7 +95,7 @@ describe('the socket', () => {
 
   test("messages and read marks reach the patient's phones, and nobody else's", async () => {
     const [{ token, pro }, stranger] = [await enrol(), await enrol()];
-    const [phone, tablet, other] = await Promise.all([token, token, stranger.token].map(openSocket));
+    const [phone, tablet, other] = await Promise.all([token, token, stranger.token].map((own) => openSocket(own)));
     await pro('POST', '/messages', { text: 'Hola' });
     for (const { next } of [phone, tablet]) expect((await next('message')).message.text).toBe('Hola');
     phone.say({ type: 'read', ...header(), upTo: 1 });
@@ -104,6 +105,29 @@ describe('the socket', () => {
     other.say({ type: 'ping' });
     await other.next('pong');
     expect(other.frames).toEqual([]);
+  });
+
+  test('a ping gets one pong, after the answers to the frames before it', async () => {
+    const { say, frames } = await openSocket((await enrol()).token);
+    say({ type: 'read', ...header(), upTo: 0 });
+    say({ type: 'ping' });
+    await expect.poll(() => frames.length).toBe(2);
+    expect(frames.map((frame) => serverFrame.parse(frame).type)).toEqual(['ack', 'pong']);
+  });
+
+  test("a phone that stops answering the server's pings is dropped, and one that answers is kept", async () => {
+    const { token } = await enrol();
+    vi.useFakeTimers({ toFake: ['setInterval'] });
+    onTestFinished(() => vi.useRealTimers());
+    const [awake, silent] = [await openSocket(token), await openSocket(token, { autoPong: false })];
+    for (let beat = 0; beat < 2; beat += 1) {
+      vi.advanceTimersByTime(30_000);
+      await once(awake.socket, 'ping');
+      // The server reads this after the pong that its ping got.
+      awake.say({ type: 'ping' });
+      await awake.next('pong');
+    }
+    expect(await silent.closed).toBe(1006);
   });
 
   test('a refused frame names its clientId and leaves the socket open', async () => {
@@ -124,6 +148,7 @@ describe('the socket', () => {
     await waiting.pro('DELETE');
     for (const [frame, code] of [
       [{ type: 'message', ...header(), text: 'Hola' }, 4401],
+      [{ type: 'ping' }, 4401],
       [{ type: 'auth', token: clinic.token }, 4401],
       [{ type: 'auth', token: waiting.token }, 4403],
       ['hola', 4400],

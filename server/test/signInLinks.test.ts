@@ -116,6 +116,16 @@ test('an address cannot carry a second recipient or a header', async () => {
   }
 });
 
+test('a recipient that the mail server refuses is a fault of the address, unless it only says "later"', async () => {
+  const refusal = await signIn({ email: 'refuse-550@example.com' }).catch((error) => error);
+  expect(refusal).toMatchObject({
+    status: 400,
+    faults: [{ place: 'email', message: 'is refused by the mail server' }],
+  });
+  await expectRefusal(signIn({ email: 'refuse-451@example.com' }), 503, 'unavailable', 'try again');
+  expect(await mailed(newEmail())).toHaveLength(43);
+});
+
 test('a mail server that has gone away is a passing fault', async () => {
   await smtp.close();
   await expectRefusal(signIn({ email: newEmail() }), 503, 'unavailable', 'mail');

@@ -90,8 +90,8 @@ export async function stageForFile({ env = {}, ...options } = {}) {
     };
   }
 
-  async function openSocket(token) {
-    const socket = new WebSocket(`${server.url}/api/chat`);
+  async function openSocket(token, { autoPong = true } = {}) {
+    const socket = new WebSocket(`${server.url}/api/chat`, { autoPong });
     onTestFinished(() => socket.terminate());
     const frames = [];
     socket.on('message', (data) => frames.push(JSON.parse(String(data))));
@@ -107,7 +107,7 @@ export async function stageForFile({ env = {}, ...options } = {}) {
       say({ type: 'auth', token });
       await next('ready');
     }
-    return { say, next, closed, frames };
+    return { socket, say, next, closed, frames };
   }
 
   /** Every row of every table, as text. */

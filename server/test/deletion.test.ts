@@ -18,6 +18,7 @@ test('deletion leaves every table and the file store as if the patient had never
 
   const patient = await withHistory(enrol, { at: otherClinic });
   const { email, user } = patient;
+  await patient.submit('POST /meal-logs', { photoPath: null });
   await patient.pro('DELETE');
   await patient.call('POST', '/invitations/accept', await clinic.invite({ patientEmail: email }));
   await patient.upload('meal', JPEG);

@@ -3,11 +3,14 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { LIMITS } from '@miplan/domain/limits';
 import { eq } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { openClinic } from '../../testing/clinic';
+import { pdfOfSize } from '../../testing/pdf';
 import { samplePlan } from '../../testing/plans';
 import { files } from '../src/db/careTables';
+import { migrationsFolder } from '../src/paths';
 import { ROUTINE } from './everyWrite';
 import { expectRefusal, formOf, JPEG, PDF, picture, stageForFile, TODAY } from './stage';
 
@@ -17,7 +20,6 @@ const bytesOf = async (response) => Buffer.from(await response.arrayBuffer());
 const download = async ({ token }, path) => bytesOf(await send('GET', `/files/${path}`, { token }));
 const stored = async (patient, purpose, bytes) =>
   sharp(await download(patient, await patient.upload(purpose, bytes))).metadata();
-const pdfOf = (sizeBytes) => Buffer.concat([PDF], sizeBytes);
 const isoMedia = (brand) => Buffer.concat([Buffer.from(`\0\0\0\x18ftyp${brand}\0\0\0\0${brand}isom`)], 100);
 
 describe('uploads', () => {
@@ -54,9 +56,9 @@ describe('uploads', () => {
 
   test('a PDF of up to 15 × 1024² bytes is stored byte for byte', async () => {
     const patient = await enrol();
-    const largest = pdfOf(LIMITS.uploadBytes);
+    const largest = pdfOfSize(LIMITS.uploadBytes);
     expect(largest.equals(await download(patient, await patient.upload('report', largest)))).toBe(true);
-    await expectRefusal(patient.upload('report', pdfOf(LIMITS.uploadBytes + 1)), 413, 'too_large', '15 MB');
+    await expectRefusal(patient.upload('report', pdfOfSize(LIMITS.uploadBytes + 1)), 413, 'too_large', '15 MB');
   });
 
   function startUpload(path, token, bytes) {
@@ -72,7 +74,7 @@ describe('uploads', () => {
       ['/uploads', await enrol(), LIMITS.uploadBytes],
       ['/pro/media', clinic, LIMITS.videoBytes],
     ]) {
-      const sending = startUpload(path, token, pdfOf(limit + 1024));
+      const sending = startUpload(path, token, pdfOfSize(limit + 1024));
       const [{ statusCode }] = await once(sending, 'response');
       sending.destroy();
       expect([statusCode, filesIn('incoming')]).toEqual([413, []]);
@@ -80,7 +82,7 @@ describe('uploads', () => {
   });
 
   test('an upload that is cut off leaves nothing behind', async () => {
-    const sending = startUpload('/uploads', (await enrol()).token, pdfOf(100_000));
+    const sending = startUpload('/uploads', (await enrol()).token, pdfOfSize(100_000));
     await expect.poll(() => filesIn('incoming'), { timeout: 20_000 }).toHaveLength(1);
     sending.destroy();
     await expect.poll(() => filesIn('incoming'), { timeout: 20_000 }).toEqual([]);
@@ -136,6 +138,57 @@ describe('uploads', () => {
     expect(await call('GET', '/sync')).toEqual(before);
     const response = await send('GET', `/files/${photoPath}`, { token: clinic.token });
     expect(response.headers.get('content-type')).toBe('image/jpeg');
+  });
+});
+
+describe('a meal photo', () => {
+  async function photographer() {
+    const patient = await enrol({ plan: samplePlan({ from: TODAY, days: 1 }) });
+    const plannedMealId = (await patient.meal(TODAY, 'lunch')).id;
+    const log = (fields) =>
+      patient.write('POST', '/meal-logs', { plannedMealId, planVersion: 1, status: 'photo', ...fields });
+    const statuses = (path) =>
+      Promise.all([patient, clinic].map(async ({ token }) => (await send('GET', `/files/${path}`, { token })).status));
+    return { ...patient, log, statuses };
+  }
+
+  test.each([
+    ['replaced', { photoPath: randomUUID() }],
+    ['removed', { photoPath: null }],
+    ['cleared with its log', { status: 'pending' }],
+  ])('that is %s closes to the nutritionist at once, and opens again on an undo', async (_how, change) => {
+    const { upload, log, statuses } = await photographer();
+    const photoPath = await upload('meal', JPEG);
+    await log({ photoPath });
+    await log({ note: 'Con pan' });
+    expect(await statuses(photoPath)).toEqual([200, 200]);
+    await log(change);
+    expect(await statuses(photoPath)).toEqual([200, 404]);
+    await log({ photoPath });
+    expect(await statuses(photoPath)).toEqual([200, 200]);
+  });
+
+  test('stays closed when its upload, or the log that named it, arrives after its removal', async () => {
+    const { call, upload, log, statuses } = await photographer();
+    const [lateFile, lateLog] = [randomUUID(), await upload('meal', JPEG)];
+    await log({ photoPath: lateFile });
+    await log({ photoPath: null });
+    await call('POST', '/uploads', formOf({ clientId: lateFile, purpose: 'meal' }, JPEG));
+    await log({ photoPath: lateLog, at: `${TODAY}T08:00:00Z` });
+    for (const path of [lateFile, lateLog]) expect(await statuses(path)).toEqual([200, 404]);
+  });
+
+  test('that was replaced under release 0.1.0 closes with the upgrade', async () => {
+    const { upload, log, statuses } = await photographer();
+    const [old, current] = [await upload('meal', JPEG), await upload('meal', JPEG)];
+    for (const photoPath of [old, current]) await log({ photoPath });
+    const [, upgrade] = readMigrationFiles({ migrationsFolder });
+    for (const statement of ['drop table withdrawn_photos', ...upgrade.sql])
+      await server.services.database.db.execute(statement);
+    expect([await statuses(old), await statuses(current)]).toEqual([
+      [200, 404],
+      [200, 200],
+    ]);
   });
 });
 

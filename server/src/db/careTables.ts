@@ -215,6 +215,11 @@ export const files = pgTable(
   (table) => [index().on(table.careLinkId)],
 );
 
+/** Photos that a meal's log has stopped naming. They stay stored, since the patient can undo that. */
+export const withdrawnPhotos = pgTable('withdrawn_photos', { careLinkId: owner(), path: uuid().notNull() }, (table) => [
+  primaryKey({ columns: [table.careLinkId, table.path] }),
+]);
+
 export const reports = pgTable(
   'reports',
   {

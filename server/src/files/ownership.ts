@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@miplan/domain/days';
 import { eq, lte, sql, type SQL } from 'drizzle-orm';
 import { fileTrash } from '../db/accountTables';
-import { files, mealStates, messages, reports } from '../db/careTables';
+import { files, mealStates, messages, reports, withdrawnPhotos } from '../db/careTables';
 import type { Db } from '../db/database';
 import type { Turn } from '../db/records';
 import { Refusal } from '../http/refusals';
@@ -29,6 +29,12 @@ export const isAttached = sql`(
   exists (select from ${mealStates} named where named.care_link_id = files.care_link_id and named.log ->> 'photoPath' = files.path::text)
   or exists (select from ${messages} named where named.care_link_id = files.care_link_id and named.image_path = files.path)
   or exists (select from ${reports} named where named.care_link_id = files.care_link_id and named.file_path = files.path and not named.removed)
+)`;
+
+/** Whether the nutritionist may read the row of `files`: not once the patient has taken it back. */
+export const isShared = sql`(
+  not exists (select from ${withdrawnPhotos} gone where gone.care_link_id = files.care_link_id and gone.path = files.path)
+  or ${isAttached}
 )`;
 
 /** Deletes rows of `files`. Their bytes go at the next `emptyTrash`. */

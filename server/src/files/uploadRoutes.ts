@@ -86,7 +86,7 @@ export function uploadRoutes(api: Api, services: Services): void {
         .select()
         .from(files)
         .innerJoin(careLinks, eq(careLinks.id, files.careLinkId))
-        .where(and(eq(files.path, path), request.readableLinks));
+        .where(and(eq(files.path, path), request.readableFiles));
       if (!found) throw notFound('file');
       return sendStored(store, reply, found.files);
     },

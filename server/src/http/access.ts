@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { authenticate, patientOf, unauthorized, type Account, type Patient } from '../accounts/sessions';
 import { professionals } from '../db/accountTables';
 import { careLinks } from '../db/linkTables';
+import { isShared } from '../files/ownership';
 import { digestOf } from '../secrets';
 import type { Services } from '../services';
 import { readId, type Api } from './api';
@@ -11,7 +12,7 @@ import { notFound } from './refusals';
 /**
  * Who may call a route. One that does not say is for a `patient`: an `account` with an active care link.
  * `linkOwner` is the professional whose care link is the path's `:id`, for as long as it has not ended.
- * `fileReader` is a patient or a professional, with the care links whose files they may read.
+ * `fileReader` is a patient or a professional, with the condition on `files` and `careLinks` for what they may read.
  */
 export type Access = 'public' | 'account' | 'patient' | 'professional' | 'linkOwner' | 'fileReader' | 'operator';
 
@@ -27,7 +28,7 @@ declare module 'fastify' {
     patient: Patient;
     professionalId: string;
     ownedLink: OwnedLink;
-    readableLinks: SQL;
+    readableFiles: SQL;
   }
 }
 
@@ -74,8 +75,8 @@ export function installGate(api: Api, services: Services): void {
     async fileReader(request) {
       const professionalId = await findProfessionalId(services, bearerOf(request));
       if (!professionalId) await checks.patient(request);
-      request.readableLinks = professionalId
-        ? sql`${careLinks.professionalId} = ${professionalId} and ${careLinks.state} = 'active'`
+      request.readableFiles = professionalId
+        ? sql`${careLinks.professionalId} = ${professionalId} and ${careLinks.state} = 'active' and ${isShared}`
         : eq(careLinks.patientId, request.patient.user.id);
     },
     async operator(request) {
@@ -83,7 +84,7 @@ export function installGate(api: Api, services: Services): void {
     },
   };
 
-  for (const name of ['account', 'patient', 'professionalId', 'ownedLink', 'readableLinks']) api.decorateRequest(name);
+  for (const name of ['account', 'patient', 'professionalId', 'ownedLink', 'readableFiles']) api.decorateRequest(name);
   api.addHook('onRequest', (request, reply) => {
     reply.header('cache-control', 'private, no-store');
     return checks[request.routeOptions.config.access ?? 'patient'](request);

@@ -4,9 +4,9 @@ import { applyChoice, applyLog, untouchedMeal } from '@miplan/domain/mealWrites'
 import type { MealOption, MealState, PrescribedMeal } from '@miplan/domain/records';
 import { choiceWrite, mealLogWrite, type ChoiceWrite, type MealLogWrite } from '@miplan/domain/writes';
 import { desc } from 'drizzle-orm';
-import { earlierMeals, meals, mealStates, plans } from '../db/careTables';
+import { earlierMeals, meals, mealStates, plans, withdrawnPhotos } from '../db/careTables';
 import { only, prepared, type Db } from '../db/database';
-import { matching, recordReader, saveRecords, type Turn } from '../db/records';
+import { addRows, matching, recordReader, saveRecords, type Turn } from '../db/records';
 import { findFile, unknownFile } from '../files/ownership';
 import type { Api } from '../http/api';
 import { notFound, Refusal } from '../http/refusals';
@@ -77,6 +77,12 @@ async function bringBack(turn: Turn, meal: PrescribedMeal): Promise<Changes> {
   };
 }
 
+/** Of the photos that a meal had or was sent, all but the one that its log ends up with. */
+async function withdrawPhotos(turn: Turn, paths: (string | null | undefined)[], { log }: MealState): Promise<void> {
+  const withdrawn = paths.flatMap((path) => (path && path !== log?.photoPath ? { path } : []));
+  if (withdrawn.length > 0) await addRows(turn, withdrawnPhotos, withdrawn);
+}
+
 const saveState = async (turn: Turn, held: MealState, next: MealState): Promise<Changes> => ({
   mealStates: next === held ? [held] : await saveRecords(turn, mealStates, [next]),
 });
@@ -96,6 +102,7 @@ const logging: WriteKind<MealLogWrite> = {
     const photo = write.photoPath ? await findFile(turn.tx, write.photoPath) : undefined;
     if (photo && (photo.careLinkId !== turn.careLinkId || !photo.mime.startsWith('image/'))) throw unknownFile();
     const next = applyLog(open.state, arrival, loggedOption(open, write));
+    await withdrawPhotos(turn, [open.state.log?.photoPath, write.photoPath], next);
     const returned = next.log && open.meal.removed ? await bringBack(turn, open.meal) : {};
     return { ...returned, ...(await saveState(turn, open.state, next)) };
   },

@@ -1,3 +1,5 @@
+const { OWN_CALENDAR_PARTS } = require('./calendarParts');
+
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -18,7 +20,11 @@ const phone = (platform) => ({
   testEnvironment: '<rootDir>/test/support/environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/eachFile.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`, '/node_modules/@react-native/babel-preset/'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^(victory[^/]*)/es(.*)$': '$1/lib$2' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^(victory[^/]*)/es(.*)$': '$1/lib$2',
+    ...Object.fromEntries(Object.entries(OWN_CALENDAR_PARTS).map(([name, file]) => [`^\\${name}$`, file])),
+  },
 });
 
 module.exports = {

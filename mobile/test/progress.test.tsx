@@ -102,7 +102,9 @@ test('the day picked in the calendar is the day stored', async () => {
   // The months are drawn once the calendar knows its size.
   const sizer = await waitFor(() => screen.UNSAFE_root.find(({ type }) => type.name === 'AutoSizer').children[0]);
   fireEvent(sizer, 'layout', { nativeEvent: { layout: { width: 390, height: 436 } } });
-  fireEvent.press(await screen.findByTestId('react-native-paper-dates-day-2026-5-15'));
+  expect(await screen.findByRole('radio', { name: 'sábado 20 de junio de 2026, hoy' })).toBeChecked();
+  expect(screen.queryByLabelText('2025')).toBeNull();
+  await press('lunes 15 de junio de 2026', 'radio');
   fireEvent.changeText(screen.getByLabelText('Cintura'), '82');
   await press('Guardar');
   await waitFor(async () => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReminderKind } from '@miplan/domain/reminders';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { savedOrTold } from '@/hooks/actions';
@@ -8,7 +9,10 @@ import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { useReminder } from '@/hooks/useReminders';
 import { relativeDay } from '@/i18n/format';
 import { setReminderHour, turnReminderOff, turnReminderOn } from '@/services/reminders';
-import { HourSheet, hourText } from './HourSheet';
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+
+const hourText = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
 
 /** One reminder's switch and, while it is on, its hour. */
 export function ReminderRows({ kind }: { kind: ReminderKind }) {
@@ -39,7 +43,16 @@ export function ReminderRows({ kind }: { kind: ReminderKind }) {
           onPress={() => setPicking(true)}
         />
       )}
-      {picking && <HourSheet title={t(`${kind}.hour`)} hour={hour} onPick={pick} onClose={() => setPicking(false)} />}
+      {picking && (
+        <ChoiceSheet
+          title={t(`${kind}.hour`)}
+          options={HOURS}
+          textOf={hourText}
+          value={hour}
+          onPick={pick}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 }

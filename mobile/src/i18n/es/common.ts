@@ -30,6 +30,8 @@ export const common = {
     over_one: 'Sobra {{count}} carácter',
     over_other: 'Sobran {{count}} caracteres',
   },
+  calendar: { previous: 'Mes anterior', next: 'Mes siguiente', year: 'Año', today: '{{day}}, hoy' },
+  unsaved: { title: '¿Descartar sin guardar?', discard: 'Descartar', stay: 'Seguir aquí' },
   crash: { title: 'Algo falló en esta pantalla', text: 'Lo que ya habías guardado sigue en este teléfono.' },
   notFetched: { title: 'Sin conexión', text: 'Esto aún no está en tu teléfono. Aparecerá cuando vuelva la conexión.' },
   notFound: { title: 'Esta página no existe', text: 'Puede que el enlace esté incompleto.' },

@@ -1,37 +1,36 @@
 import { View } from 'react-native';
-import { Sheet } from '@/components/ui/Sheet';
-import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
 import { corner, space, themedStyles } from '@/theme';
-
-const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-
-export const hourText = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
+import { Sheet } from './Sheet';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
 
 interface Props {
   title: string;
-  hour: number;
-  onPick: (hour: number) => void;
+  options: readonly number[];
+  textOf: (option: number) => string;
+  value: number;
+  onPick: (option: number) => void;
   onClose: () => void;
 }
 
-export function HourSheet({ title, hour, onPick, onClose }: Props) {
+/** One choice among many short ones, such as an hour or a year. */
+export function ChoiceSheet({ title, options, textOf, value, onPick, onClose }: Props) {
   const styles = useStyles();
   return (
     <Sheet title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title} style={styles.grid}>
-        {HOURS.map((option) => (
+        {options.map((option) => (
           <Tappable
             key={option}
             role="radio"
-            label={hourText(option)}
-            aria-checked={option === hour}
+            label={textOf(option)}
+            aria-checked={option === value}
             haptic="tick"
             onPress={() => onPick(option)}
-            style={[styles.hour, option === hour && styles.chosen]}
+            style={[styles.option, option === value && styles.chosen]}
           >
-            <Text variant="chip" tone={option === hour ? 'onFill' : 'spruce'} center tabular>
-              {hourText(option)}
+            <Text variant="chip" tone={option === value ? 'onFill' : 'spruce'} center tabular>
+              {textOf(option)}
             </Text>
           </Tappable>
         ))}
@@ -42,7 +41,7 @@ export function HourSheet({ title, hour, onPick, onClose }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  hour: {
+  option: {
     flexGrow: 1,
     minWidth: '22%',
     justifyContent: 'center',

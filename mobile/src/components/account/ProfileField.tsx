@@ -12,6 +12,8 @@ interface Props {
   input: Omit<ComponentProps<typeof InputField>, 'value'>;
   /** What the field shows when nothing is being typed. */
   initial?: string;
+  typed: string | null;
+  onType: (typed: string | null) => void;
   faultOf: (typed: string) => string | null;
   save: (typed: string) => Promise<Reply<unknown>>;
   saveLabel: string;
@@ -19,8 +21,7 @@ interface Props {
 }
 
 /** One field of the profile, saved by itself. */
-export function ProfileField({ input, initial = '', faultOf, save, saveLabel, savedText }: Props) {
-  const [typed, setTyped] = useState<string | null>(null);
+export function ProfileField({ input, initial = '', typed, onType, faultOf, save, saveLabel, savedText }: Props) {
   const [tried, setTried] = useState(false);
   const { busy, fault, attempt } = useAttempt();
   const value = typed ?? initial;
@@ -28,7 +29,7 @@ export function ProfileField({ input, initial = '', faultOf, save, saveLabel, sa
   async function submit() {
     setTried(true);
     if (faultOf(value) || !(await attempt(() => save(value)))) return;
-    setTyped(null);
+    onType(null);
     setTried(false);
     showToast({ text: savedText });
   }
@@ -38,7 +39,7 @@ export function ProfileField({ input, initial = '', faultOf, save, saveLabel, sa
       <InputField
         {...input}
         value={value}
-        onChangeText={setTyped}
+        onChangeText={onType}
         error={tried ? faultOf(value) : null}
         returnKeyType="done"
         onSubmitEditing={submit}

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { newPasswordField, profileEdit } from '@miplan/domain/accounts';
 import { LIMITS } from '@miplan/domain/limits';
 import { Card } from '@/components/ui/Card';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StackPage } from '@/components/ui/StackPage';
 import { Text } from '@/components/ui/Text';
@@ -27,6 +29,8 @@ function Detail({ label, value }: { label: string; value: string | undefined }) 
 export function ProfileScreen() {
   const { t } = useTranslation('account');
   const session = useSession();
+  const [name, setName] = useState<string | null>(null);
+  const [password, setPassword] = useState<string | null>(null);
   if (!session) return null;
   const { user, careLink } = session;
 
@@ -35,8 +39,8 @@ export function ProfileScreen() {
     return displayName.trim() ? t('profile.longName', { max: LIMITS.nameChars }) : t('profile.noName');
   }
 
-  const newPasswordFault = (password: string) =>
-    passwordFault(password) ?? (newPasswordField.safeParse(password).success ? null : errorText('weak_password'));
+  const newPasswordFault = (typed: string) =>
+    passwordFault(typed) ?? (newPasswordField.safeParse(typed).success ? null : errorText('weak_password'));
 
   return (
     <StackPage title={t('profile.title')} back="/mas">
@@ -47,6 +51,8 @@ export function ProfileScreen() {
       <ProfileField
         input={{ label: t('profile.name'), hint: t('profile.nameHint'), autoComplete: 'name', autoCapitalize: 'words' }}
         initial={user.displayName}
+        typed={name}
+        onType={setName}
         faultOf={nameFault}
         save={(displayName) => saveProfile({ displayName })}
         saveLabel={t('profile.saveName')}
@@ -60,11 +66,14 @@ export function ProfileScreen() {
           autoComplete: 'new-password',
           password: true,
         }}
+        typed={password}
+        onType={setPassword}
         faultOf={newPasswordFault}
-        save={(password) => saveProfile({ password })}
+        save={(typed) => saveProfile({ password: typed })}
         saveLabel={t('profile.savePassword')}
         savedText={t('profile.passwordSaved')}
       />
+      <LeaveGuard unsaved={!!password || (name !== null && name !== user.displayName)} />
     </StackPage>
   );
 }

@@ -2,18 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { charCount } from '@miplan/domain/fields';
 import { LIMITS } from '@miplan/domain/limits';
-import { Banner } from '@/components/ui/Banner';
+import { FaultBanner } from '@/components/account/FaultBanner';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { InputField } from '@/components/ui/InputField';
-import { Sheet } from '@/components/ui/Sheet';
-import { errorText } from '@/i18n/errorText';
 
 interface Props {
   title: string;
   note: string;
   onChangeNote: (note: string) => void;
-  /** Closing would lose something, so it asks first. */
   unsaved: boolean;
   onSave: () => Promise<boolean>;
   onClose: () => void;
@@ -22,7 +19,7 @@ interface Props {
 
 export function NoteSheet({ title, note, onChangeNote, unsaved, onSave, onClose, children }: Props) {
   const { t } = useTranslation(['meal', 'common']);
-  const [stage, setStage] = useState<'editing' | 'saving' | 'failed' | 'asking'>('editing');
+  const [stage, setStage] = useState<'editing' | 'saving' | 'failed'>('editing');
 
   async function save() {
     setStage('saving');
@@ -33,7 +30,7 @@ export function NoteSheet({ title, note, onChangeNote, unsaved, onSave, onClose,
   const isTooLong = charCount(note) > LIMITS.noteChars;
   const saveButton = <Button label={t('common:save')} onPress={save} busy={stage === 'saving'} disabled={isTooLong} />;
   return (
-    <Sheet title={title} onClose={unsaved ? () => setStage('asking') : onClose} footer={saveButton}>
+    <FormSheet title={title} unsaved={unsaved} onClose={onClose} footer={saveButton}>
       {children}
       <InputField
         label={t('note')}
@@ -43,15 +40,7 @@ export function NoteSheet({ title, note, onChangeNote, unsaved, onSave, onClose,
         limit={LIMITS.noteChars}
         multiline
       />
-      {stage === 'failed' && <Banner icon="alert-circle-outline" tint="error" text={errorText('phone_storage')} />}
-      <ConfirmDialog
-        visible={stage === 'asking'}
-        title={t('discard.title')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-        onConfirm={onClose}
-        onCancel={() => setStage('editing')}
-      />
-    </Sheet>
+      {stage === 'failed' && <FaultBanner code="phone_storage" />}
+    </FormSheet>
   );
 }

@@ -31,7 +31,7 @@ export function AddEntryButton({ metric }: { metric: Metric }) {
         onPress={add}
         style={styles.button}
       />
-      {isMeasured(metric) && <MeasurementSheet metric={metric} visible={isOpen} onClose={close} />}
+      {isMeasured(metric) && isOpen && <MeasurementSheet metric={metric} onClose={close} />}
       {metric === 'water' && isOpen && <DrinkSheet onClose={close} />}
     </>
   );

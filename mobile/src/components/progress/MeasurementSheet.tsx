@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DayField } from '@/components/ui/DayField';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { InputField } from '@/components/ui/InputField';
-import { Sheet } from '@/components/ui/Sheet';
 import { useAmountForm } from '@/hooks/useAmountForm';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { useRow } from '@/hooks/useRecords';
@@ -19,12 +19,10 @@ import { metricName, metricValueText } from './metricWords';
 
 interface Props {
   metric: MeasuredMetric;
-  visible: boolean;
   onClose: () => void;
 }
 
-/** Stays mounted while closed, so that a stray tap outside loses nothing that was typed. */
-export function MeasurementSheet({ metric, visible, onClose }: Props) {
+export function MeasurementSheet({ metric, onClose }: Props) {
   const { t } = useTranslation('progress');
   const today = useCurrentDay();
   const [pickedDay, setPickedDay] = useState<Day | null>(null);
@@ -39,7 +37,6 @@ export function MeasurementSheet({ metric, visible, onClose }: Props) {
     const saved = await submit({ kind: 'metricEntry', body: { metric, date, value } }).catch(() => null);
     if (!saved) return errorText('phone_storage');
     onClose();
-    setPickedDay(null);
     showToast({
       text: t('entry.saved', { metric: name, value: metricValueText(metric, value), day: dayAndMonth(date) }),
     });
@@ -47,8 +44,8 @@ export function MeasurementSheet({ metric, visible, onClose }: Props) {
   });
 
   return (
-    <Sheet
-      visible={visible}
+    <FormSheet
+      unsaved={field.value !== ''}
       title={t('addEntryTo', { metric: name })}
       onClose={onClose}
       footer={<Button label={t('save', { ns: 'common' })} onPress={send} />}
@@ -62,6 +59,6 @@ export function MeasurementSheet({ metric, visible, onClose }: Props) {
         {...field}
       />
       <DayField label={t('entry.date')} value={date} max={today} onChange={setPickedDay} />
-    </Sheet>
+    </FormSheet>
   );
 }

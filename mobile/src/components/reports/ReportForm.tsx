@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { REPORT_TYPES, type ReportType } from '@miplan/domain/records';
 import { Button } from '@/components/ui/Button';
 import { DayField } from '@/components/ui/DayField';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Segments } from '@/components/ui/Segments';
 import { StackPage } from '@/components/ui/StackPage';
 import { Text } from '@/components/ui/Text';
@@ -58,6 +59,7 @@ export function ReportForm() {
         </View>
         <DayField label={t('form.date')} value={date} max={today} onChange={setDate} />
       </View>
+      <LeaveGuard unsaved={!!file && !isSaving} />
     </StackPage>
   );
 }

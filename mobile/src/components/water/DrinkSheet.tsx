@@ -1,13 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LIMITS } from '@miplan/domain/limits';
+import { readMillilitres } from '@miplan/domain/typedNumbers';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Icon } from '@/components/ui/Icon';
+import { InputField } from '@/components/ui/InputField';
 import { RingMeter } from '@/components/ui/RingMeter';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { announceShown } from '@/device/announce';
+import { useAmountForm } from '@/hooks/useAmountForm';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { drinkOrRefusal, mlText, useDayWater } from '@/hooks/useWater';
 import { errorText } from '@/i18n/errorText';
@@ -15,7 +19,6 @@ import { clockTime } from '@/i18n/format';
 import { undoDrink, type Drink } from '@/services/waterLogging';
 import { space } from '@/theme';
 import { BOTTLE_ML, GLASS_ML } from './amounts';
-import { OtherAmountForm } from './OtherAmountForm';
 import { StreakLine } from './StreakLine';
 
 /** Today's water. A toast would be hidden beneath the sheet, so it says everything itself. */
@@ -24,6 +27,15 @@ export function DrinkSheet({ onClose }: { onClose: () => void }) {
   const { drunk, goal, last } = useDayWater(useCurrentDay());
   const [refusal, setRefusal] = useState<string | null>(null);
   const [isTyping, setIsTyping] = useState(false);
+
+  const other = useAmountForm(async (typed) => {
+    const reading = readMillilitres(typed);
+    if ('fault' in reading) return t(`faults.${reading.fault}`, LIMITS.waterEntryMl);
+    const outcome = await drinkOrRefusal(reading.value);
+    if ('refusal' in outcome) return outcome.refusal;
+    setIsTyping(false);
+    return null;
+  });
 
   async function drink(ml: number) {
     const outcome = await drinkOrRefusal(ml);
@@ -37,7 +49,7 @@ export function DrinkSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Sheet title={t('title')} onClose={onClose}>
+    <FormSheet title={t('title')} unsaved={other.field.value !== ''} onClose={onClose}>
       <View style={styles.total}>
         <RingMeter label={t('title')} value={drunk / goal} size={88} thickness={9} tone="water" track="waterSoft">
           <Icon name="water" size={28} tone="water" />
@@ -57,7 +69,10 @@ export function DrinkSheet({ onClose }: { onClose: () => void }) {
         ))}
       </View>
       {isTyping ? (
-        <OtherAmountForm onAdded={() => setIsTyping(false)} />
+        <>
+          <InputField label={t('amount')} suffix="ml" inputMode="numeric" autoFocus {...other.field} />
+          <Button label={t('add')} variant="soft" onPress={other.send} />
+        </>
       ) : (
         <Button label={t('otherAmount')} variant="outlined" onPress={() => setIsTyping(true)} />
       )}
@@ -71,7 +86,7 @@ export function DrinkSheet({ onClose }: { onClose: () => void }) {
         disabled={!last}
         onPress={() => last && undo(last)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -3,7 +3,7 @@ export const meal = {
   takePhoto: 'Tomar foto',
   skip: 'Omitir',
   insteadOf: 'En lugar de {{title}}',
-  portion: 'Ración',
+  portion: 'Porción',
   energy: 'Calorías',
   ingredients: 'Ingredientes',
   steps: 'Preparación',
@@ -30,5 +30,4 @@ export const meal = {
   note: 'Nota',
   noteHint: 'Opcional. La leerá tu nutricionista.',
   preview: { title: 'Foto del plato', retake: 'Repetir foto' },
-  discard: { title: '¿Descartar sin guardar?', confirm: 'Descartar', cancel: 'Seguir aquí' },
 } as const;

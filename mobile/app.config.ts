@@ -1,5 +1,7 @@
+import { cp } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
+import { withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const APP_ID = process.env.MIPLAN_APP_ID ?? 'app.miplan.paciente';
@@ -25,6 +27,18 @@ function serverOf(address: string): URL {
 const server = process.env.MIPLAN_API_URL ? serverOf(process.env.MIPLAN_API_URL) : undefined;
 const linkHost = server?.hostname;
 const notifeeLibs = join(dirname(require.resolve('@notifee/react-native/package.json')), 'android', 'libs');
+
+/** Notifee finds a reminder's icon by its name among the Android resources. */
+const withNotificationIcon: ConfigPlugin = (expo) =>
+  withDangerousMod(expo, [
+    'android',
+    async (mod) => {
+      const { projectRoot, platformProjectRoot } = mod.modRequest;
+      const resource = join(platformProjectRoot, 'app/src/main/res/drawable-xxxhdpi/notification_icon.png');
+      await cp(join(projectRoot, 'assets/notification-icon.png'), resource);
+      return mod;
+    },
+  ]);
 
 const config: ExpoConfig = {
   name: 'Mi Plan',
@@ -105,4 +119,4 @@ const config: ExpoConfig = {
   extra: { apiUrl: server?.origin, apiPort: Number(process.env.MIPLAN_API_PORT ?? 4000) },
 };
 
-export default config;
+export default withNotificationIcon(config);

@@ -1,3 +1,8 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sharp } from './support/pictures';
+
 const { execFileSync } = globalThis.node.require('node:child_process');
 const expoCli = globalThis.node.require.resolve('expo/bin/cli');
 
@@ -37,6 +42,16 @@ test('the native projects get the ids, links, prompts and permissions that the a
   ]);
   expect(application.$['android:allowBackup']).toBe('false');
   expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+test("prebuild gives Android the reminders' icon, on the clear ground that the status bar needs", async () => {
+  const { default: config } = globalThis.node.require('tsx/cjs/api').require('../app.config.ts', __filename);
+  const platformProjectRoot = mkdtempSync(join(tmpdir(), 'miplan-android-'));
+  await config.mods.android.dangerous({ modRequest: { projectRoot: `${__dirname}/..`, platformProjectRoot } });
+  const icon = sharp(join(platformProjectRoot, 'app/src/main/res/drawable-xxxhdpi/notification_icon.png'));
+  expect(await icon.metadata()).toMatchObject({ width: 96, height: 96 });
+  expect((await icon.stats()).isOpaque).toBe(false);
+  rmSync(platformProjectRoot, { recursive: true });
 });
 
 test('a server address without HTTPS stops the build', () => {

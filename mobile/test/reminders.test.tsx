@@ -1,5 +1,5 @@
 import { center, DENIED, GRANTED, tapNotification } from './support/notificationCenter';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { localDay, shiftDay } from '@miplan/domain/days';
 import { METRICS } from '@miplan/domain/records';
 import { endSession } from '@/services/phoneData';
@@ -45,6 +45,11 @@ async function withCheckInReminder() {
   await expectPending(daysFromTo(0, 28));
   return opened;
 }
+
+test("on Android a reminder names the app's own small icon", async () => {
+  await withCheckInReminder();
+  expect(center.pending[0].android?.smallIcon).toBe(Platform.select({ android: 'notification_icon' }));
+});
 
 test('check-in 9: the reminder takes the chosen hour, skips an answered day and is refilled', async () => {
   const { patient } = await withCheckInReminder();

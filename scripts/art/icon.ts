@@ -32,6 +32,7 @@ const pictures = {
   icon: draw(ground(0) + mark(1)).removeAlpha(),
   'adaptive-icon': draw(mark(0.7)),
   'monochrome-icon': draw(mark(0.7, WHITE)),
+  'notification-icon': draw(mark(1.5, WHITE), 96),
   splash: draw(ground(512) + mark(0.9), 640),
   favicon: draw(ground(230) + mark(1.2), 96),
 };

@@ -5,6 +5,9 @@ import type { Notifier } from './notifications.types';
 /** From Android 13, a permission that was never asked for reads as denied. */
 const STARTS_DENIED = Platform.OS === 'android' && Platform.Version >= 33;
 
+/** The default is the launcher's icon, which the status bar draws as a blank shape. `app.config.ts` adds this one. */
+const ANDROID_MARK = { smallIcon: 'notification_icon', color: '#47682C' };
+
 function notifierOn({ default: notifee, AuthorizationStatus, EventType, TriggerType }: typeof Notifee): Notifier {
   return {
     async permission(askedBefore) {
@@ -22,7 +25,7 @@ function notifierOn({ default: notifee, AuthorizationStatus, EventType, TriggerT
           id,
           title,
           body,
-          android: { channelId: channel.id, pressAction: { id: 'default' } },
+          android: { channelId: channel.id, ...ANDROID_MARK, pressAction: { id: 'default' } },
           ios: { sound: 'default' },
         },
         { type: TriggerType.TIMESTAMP, timestamp: atMs },

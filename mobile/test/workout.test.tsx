@@ -23,6 +23,18 @@ test('acceptance 11: with no routine, Workout says so', async () => {
   expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
 });
 
+test('a routine published while the app is open is there when Workout opens', async () => {
+  const clinic = await newClinic();
+  const patient = await clinic.enrol();
+  await openAppAs(patient, '/rutina');
+  await screen.findByText(EMPTY);
+  await press('Volver');
+  const exercises = [{ name: 'Plancha', sets: 1, reps: 1, restSec: 0 }];
+  await clinic.call('PUT', `/pro/care-links/${patient.careLinkId}/routine`, { title: 'Fuerza', exercises });
+  await press('Rutina');
+  expect(await screen.findByRole('heading', { name: 'Fuerza' })).toBeOnTheScreen();
+});
+
 test("a tap plays the exercise's video, and one that fails can be tried again", async () => {
   await withRoutine();
   expect(screen.queryByRole('button', { name: /Plancha/ })).toBeNull();

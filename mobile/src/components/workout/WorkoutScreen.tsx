@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FirstSync } from '@/components/shell/FirstSync';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -6,6 +6,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StackPage } from '@/components/ui/StackPage';
 import { refreshRecords } from '@/hooks/actions';
 import { useHasSynced, useRow } from '@/hooks/useRecords';
+import { syncNow } from '@/services/sync';
 import { ExerciseCard } from './ExerciseCard';
 
 export function WorkoutScreen() {
@@ -13,6 +14,8 @@ export function WorkoutScreen() {
   const routine = useRow('routines');
   const hasSynced = useHasSynced();
   const [playing, setPlaying] = useState<number | null>(null);
+  // The server does not announce a routine published while the app is open.
+  useEffect(() => void syncNow(), []);
 
   return (
     <StackPage title={t('title')} back="/mas" onRefresh={refreshRecords}>

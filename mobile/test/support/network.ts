@@ -15,8 +15,15 @@ export function setOnline(online, phone = hardware) {
   phone.networkListeners.forEach((listener) => listener());
 }
 
+/** A body that nobody reads would hold its socket, and with it Jest's worker, open. */
+async function fetchWhole(url, init) {
+  const response = await node.fetch(url, init);
+  await response.clone().arrayBuffer();
+  return response;
+}
+
 async function testFetch(url, init = {}) {
-  if (url.startsWith(server.url)) return node.fetch(url, init);
+  if (url.startsWith(server.url)) return fetchWhole(url, init);
   const [, address, path] = /^(http:\/\/[^/]+)(.*)$/.exec(url);
   const phone = phones.get(address);
   if (!phone) throw new Error(`A request left for another host: ${url}`);
@@ -24,7 +31,7 @@ async function testFetch(url, init = {}) {
   const aborted = new Promise((_, reject) =>
     init.signal?.addEventListener('abort', () => reject(new Error('Aborted'))),
   );
-  const send = () => node.fetch(server.url + path, { ...init, signal: undefined });
+  const send = () => fetchWhole(server.url + path, { ...init, signal: undefined });
   return Promise.race([phone.intercept({ method: init.method ?? 'GET', path }, send), aborted]);
 }
 

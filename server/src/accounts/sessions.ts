@@ -3,7 +3,8 @@ import { FULL_DAY_MS } from '@miplan/domain/days';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { announce } from '../chat/events';
 import { deletedSessions, installation, professionals, sessions, users } from '../db/accountTables';
-import { prepared, type Db } from '../db/database';
+import { onceEach, prepared, type Db } from '../db/database';
+import { gathering } from '../db/gathering';
 import { careLinks } from '../db/linkTables';
 import { noCareLink, Refusal } from '../http/refusals';
 import { digestOf, newToken } from '../secrets';
@@ -27,7 +28,7 @@ export type Account = Patient | { tokenHash: string; user: User; careLink: null 
 export const unauthorized = () => new Refusal('unauthorized', 'This call needs a valid token');
 
 /** Lateral joins are look-ups by key, even when they are planned while a table has only a row or two. */
-const readSession = prepared((db) => {
+const readSessions = prepared((db) => {
   const user = db.select().from(users).where(eq(users.id, sessions.userId)).limit(1).as('account');
   const isOwn = and(eq(careLinks.patientId, sessions.userId), sql`${careLinks.state} = 'active'`);
   const link = db.select().from(careLinks).where(isOwn).limit(1).as('link');
@@ -39,6 +40,7 @@ const readSession = prepared((db) => {
     .as('professional');
   return db
     .select({
+      tokenHash: sessions.tokenHash,
       usedAt: sessions.usedAt,
       user: {
         id: user.id,
@@ -56,11 +58,18 @@ const readSession = prepared((db) => {
     .crossJoinLateral(user)
     .leftJoinLateral(link, sql`true`)
     .leftJoinLateral(professional, sql`true`)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')));
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')}::text[])`);
 });
 
+const sessionFinder = onceEach((db: Db) =>
+  gathering(async (tokenHashes) => {
+    const found = await readSessions(db).execute({ tokenHashes });
+    return new Map(found.map((session) => [session.tokenHash, session]));
+  }),
+);
+
 export async function accountOfSession({ database: { db }, now }: Services, tokenHash: string): Promise<Account> {
-  const [session] = await readSession(db).execute({ tokenHash });
+  const session = await sessionFinder(db)(tokenHash);
   if (!session) {
     const wasDeleted = await db.$count(deletedSessions, eq(deletedSessions.tokenHash, tokenHash));
     throw wasDeleted ? new Refusal('account_deleted', 'This account was deleted') : unauthorized();

@@ -1,16 +1,14 @@
-import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { localDay } from '../domain/src/days';
 import { apiCaller, type Clinic } from './clinic';
 import { checkout } from './miplan';
+import { pdfOfSize } from './pdf';
 import { samplePlan } from './plans';
 
 export const today = localDay(new Date());
 
 export const picture = readFileSync(join(checkout, 'server/demo-media/dishes/macedonia.webp'));
-
-export const pdfOf = (size: number) => Buffer.concat([Buffer.from('%PDF-1.4\n'), randomBytes(size)]);
 
 export async function fileAt(url: string, token: string, path: string) {
   const response = await fetch(`${url}/api/files/${path}`, { headers: { authorization: `Bearer ${token}` } });
@@ -21,13 +19,13 @@ export async function fileAt(url: string, token: string, path: string) {
 /** A patient with a record of every kind. */
 export async function busyPatient(clinic: Clinic) {
   const plan = samplePlan({ from: today, days: 3 });
-  Object.assign(plan.recipes[0], { photoUrl: await clinic.uploadMedia(picture) });
+  Object.assign(plan.recipes[0]!, { photoUrl: await clinic.uploadMedia(picture) });
   const patient = await clinic.enrol({ plan });
   const link = `/pro/care-links/${patient.careLinkId}`;
   const [breakfast, lunch] = (await patient.call('GET', '/plan')).meals;
   const note = 'Con «ñ», "comillas", \\ y 🍓\nen dos líneas';
   const photoPath = await patient.upload('meal', picture);
-  const filePath = await patient.upload('report', pdfOf(2000));
+  const filePath = await patient.upload('report', pdfOfSize(2000));
   const writes = [
     ['POST', '/meal-logs', { plannedMealId: breakfast.id, planVersion: 1, status: 'done', photoPath, note }],
     ['PUT', '/alternatives/choose', { plannedMealId: lunch.id, alternativeId: lunch.alternatives[0].id }],

@@ -10,7 +10,7 @@ import { spawnMiplan, type Env } from './miplan';
 const BUILT = ['bin/miplan.js'];
 
 export const DATABASES = ['embedded', 'postgres'] as const;
-export type DatabaseKind = (typeof DATABASES)[number];
+type DatabaseKind = (typeof DATABASES)[number];
 
 export function neededSetting(name: string): string {
   const value = process.env[name];

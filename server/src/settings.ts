@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import * as z from 'zod/mini';
+import { isLoopback } from './loopback';
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 
 const text = z.optional(z.string());
@@ -9,10 +9,10 @@ const urlField = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be a URL such as ${example}`, abort: true });
 
 const publicUrl = urlField(/^https?$/, 'https://plan.example.org').check(
-  z.refine((url) => {
-    const { protocol, hostname } = new URL(url);
-    return protocol === 'https:' || LOOPBACK.test(hostname);
-  }, 'must be HTTPS, unless it is a loopback address'),
+  z.refine(
+    (url) => new URL(url).protocol === 'https:' || isLoopback(new URL(url)),
+    'must be HTTPS, unless it is a loopback address',
+  ),
   z.refine((url) => new URL(url).href === `${new URL(url).origin}/`, 'must have nothing after the host and port'),
 );
 

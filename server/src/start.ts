@@ -14,7 +14,7 @@ export interface ServerOptions extends WebOptions {
   now?: () => number;
 }
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   publicUrl: string;
   adminToken: string;

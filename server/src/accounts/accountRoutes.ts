@@ -13,7 +13,7 @@ import * as z from 'zod/mini';
 import { users } from '../db/accountTables';
 import { emptyTrash } from '../files/ownership';
 import { openTo } from '../http/access';
-import type { Api } from '../http/api';
+import { DONE, type Api } from '../http/api';
 import { faultRefusal, logFailure } from '../http/refusals';
 import type { Services } from '../services';
 import { deleteAccount } from './deletion';
@@ -28,8 +28,6 @@ const signInBody = z.object({
   code: z.nullish(codeField),
   linkToken: z.optional(z.string()),
 });
-
-export const DONE = { done: true } as const;
 
 const profileOf = ({ user, careLink }: Account) => ({ user, careLink });
 

@@ -1,6 +1,6 @@
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { syncPath } from '../files/diskStore';
+import { syncPath } from '../syncPath';
 import { digestOf } from '../secrets';
 
 /** How long the hashes of a deleted account are kept, and so how long a backup can be restored safely. */

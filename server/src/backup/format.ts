@@ -26,7 +26,7 @@ export type BackupHeader = z.infer<typeof headerLine>;
 
 /** Each line after the header. A table comes after those that it refers to. */
 const rowsLine = z.object({ table: z.string(), rows: z.array(z.unknown()) });
-export type RowsLine = z.infer<typeof rowsLine>;
+type RowsLine = z.infer<typeof rowsLine>;
 
 const storedRow = z.object({ store_key: storeKeyField, mime: z.string(), size_bytes: z.number() });
 export type StoredRow = z.infer<typeof storedRow>;

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { isRefusal, type Api } from '../cli/api';
 import { Problem } from '../cli/problem';
-import { syncPath } from '../files/diskStore';
+import { syncPath } from '../syncPath';
 import { addDeletions, deletionLogIn } from './deletionLog';
 import { filesIn, lostFilesIn, recordsIn, surveyRecords } from './format';
 

@@ -1,12 +1,11 @@
 import { doneReply } from '@miplan/domain/accounts';
 import { careLinksReply } from '@miplan/domain/proReplies';
 import { and, eq, gt } from 'drizzle-orm';
-import { DONE } from '../accounts/accountRoutes';
 import { users } from '../db/accountTables';
 import { messages, plans, threads } from '../db/careTables';
 import { careLinks, invitations } from '../db/linkTables';
 import { openTo } from '../http/access';
-import { idParams, type Api } from '../http/api';
+import { DONE, idParams, type Api } from '../http/api';
 import type { Services } from '../services';
 import { endCareLink, invitationStatus } from './invitations';
 

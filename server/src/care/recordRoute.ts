@@ -1,6 +1,6 @@
 import { dayAdherence, weeklyAdherence } from '@miplan/domain/adherence';
 import { listDays, mondayOf, shiftDay, type Day } from '@miplan/domain/days';
-import { resolveMeals, type DayMeal, type TitleOf } from '@miplan/domain/meals';
+import type { DayMeal, TitleOf } from '@miplan/domain/meals';
 import { recordReply, type DishSwaps, type RecordedMeal } from '@miplan/domain/proReplies';
 import type { Stamp } from '@miplan/domain/records';
 import { drunkMl, waterGoalOn } from '@miplan/domain/water';
@@ -8,7 +8,7 @@ import { readTogether } from '../db/records';
 import { readReports } from '../files/reportRoutes';
 import { openTo } from '../http/access';
 import { idParams, rangeQuery, readRange, todayOf, type Api } from '../http/api';
-import { readPlanRange, readTitles } from '../plans/planQueries';
+import { dayMealsOf, readPlanRange, readTitles } from '../plans/planQueries';
 import type { Services } from '../services';
 import { readCheckIns, readMetricEntries } from '../tracking/trackingRoutes';
 import { readWater } from '../tracking/waterRoutes';
@@ -67,17 +67,16 @@ export function recordRoute(api: Api, { database: { db }, now }: Services): void
     const range = readRange(query, today);
     // A week's figure is the patient's own, even where the range cuts the week.
     const wholeWeeks = { from: mondayOf(range.from), to: shiftDay(mondayOf(range.to), 6) };
-    const { plans, prescribed, states } = await readPlanRange(db, id, wholeWeeks);
+    const held = await readPlanRange(db, id, wholeWeeks);
     const { water, checkIns, metrics, reports } = await readTracked(db, id, range);
-    const titleOf = await readTitles(db, id, prescribed);
-    const stateById = new Map(states.map((state) => [state.mealId, state]));
-    const meals = resolveMeals(prescribed, (mealId) => stateById.get(mealId), titleOf);
+    const titleOf = await readTitles(db, id, held.prescribed);
+    const meals = dayMealsOf(held, titleOf);
     const [mealsOn, waterOn, checkInsOn] = [byDate(meals), byDate(water), byDate(checkIns.map(withoutStamp))];
     const days = listDays(range).map((date) => ({
       date,
       adherence: dayAdherence(mealsOn(date)),
       waterMl: drunkMl(waterOn(date)),
-      waterGoalMl: waterGoalOn(plans[0], date),
+      waterGoalMl: waterGoalOn(held.plans[0], date),
       checkIn: checkInsOn(date)[0] ?? null,
       meals: mealsOn(date).map((meal) => recordedMeal(meal, titleOf)),
     }));

@@ -1,13 +1,12 @@
 import { loopbackUrl, readDemoState } from '../demo/state';
+import { isLoopback } from '../loopback';
 import { apiAt, type Api } from './api';
 import { Problem } from './problem';
 import { warn } from './terminal';
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
-
 function serverUrl(typed: string): string {
   const url = URL.canParse(typed) ? new URL(typed) : undefined;
-  if (url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.test(url.hostname))) {
+  if (url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(url))) {
     return url.origin + url.pathname.replace(/(\/api)?\/*$/, '');
   }
   throw new Problem('MIPLAN_URL must start with https://, or with http:// for a server on this computer.');

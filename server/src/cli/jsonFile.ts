@@ -3,7 +3,7 @@ import JSON5 from 'json5';
 import { readFile, stat } from 'node:fs/promises';
 import { Problem } from './problem';
 
-export async function checkFile(path: string, maxBytes: number): Promise<void> {
+export async function checkFileSize(path: string, maxBytes: number): Promise<void> {
   const stats = await stat(path).catch(() => undefined);
   if (!stats?.isFile()) throw new Problem(`There is no file ${path}`);
   if (stats.size > maxBytes) throw new Problem(`${path} is over the limit of ${maxBytes / 1024 ** 2} MB.`);
@@ -11,7 +11,7 @@ export async function checkFile(path: string, maxBytes: number): Promise<void> {
 
 /** Reads a file that a person wrote. JSON5 lets comments and trailing commas by, and says where a fault is. */
 export async function readJsonFile(path: string): Promise<unknown> {
-  await checkFile(path, LIMITS.planBytes);
+  await checkFileSize(path, LIMITS.planBytes);
   const bytes = await readFile(path);
   try {
     return JSON5.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes).normalize('NFC'));

@@ -3,7 +3,7 @@ import { readPlanFile, readRoutineFile } from '@miplan/domain/planFile';
 import { dirname, resolve } from 'node:path';
 import * as z from 'zod/mini';
 import { Refusal, type Api } from './api';
-import { checkFile, readJsonFile } from './jsonFile';
+import { checkFileSize, readJsonFile } from './jsonFile';
 import { Problem } from './problem';
 import { indented, warn } from './terminal';
 
@@ -54,7 +54,7 @@ export async function readPrescription(kind: PrescriptionKind, file: string) {
     ({ place }, index, all) => place !== all[index - 1]?.place,
   );
   for (const { place, path } of media) {
-    await checkFile(path, LIMITS.videoBytes).catch(({ message }: Problem) => faults.push({ place, message }));
+    await checkFileSize(path, LIMITS.videoBytes).catch(({ message }: Problem) => faults.push({ place, message }));
   }
   const refusal = (lines: string[]) => new Problem(`${file} was not published:`, lines);
   if (faults.length) throw refusal(faults.map(({ place, message }) => `${place || 'the whole file'}: ${message}`));

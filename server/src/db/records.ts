@@ -25,7 +25,7 @@ const listOf = (items: (SQL | PgColumn)[]): SQL => sql.join(items, sql`, `);
 /** Reads one care link's records. `values` fill the placeholders in its conditions. */
 type Read<Result> = (db: Db, careLinkId: string, values?: object) => Promise<Result>;
 
-export type RecordReader<Row> = Read<Row[]> & {
+type RecordReader<Row> = Read<Row[]> & {
   /** The subquery, which gives a JSON array: one `JSON.parse` is several times quicker than mapping each field. */
   json: SQL;
   /** For records that go into a reply as they are. */

@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import { LIMITS } from '@miplan/domain/limits';
-import { Refusal } from '../http/refusals';
+import { diskFull, Refusal } from '../http/refusals';
 import type { ReadyFile } from './store';
 
 interface FileRules {
@@ -39,7 +39,7 @@ async function cleanPicture(path: string, { edgePx, quality }: FileRules): Promi
     return cleanPath;
   } catch (error) {
     const { message } = error as Error;
-    if (/no space left/i.test(message)) throw new Refusal('disk_full', "The server's disk is full; nothing was saved");
+    if (/no space left/i.test(message)) throw diskFull();
     if (/pixel limit/i.test(message)) {
       throw new Refusal('too_large', `The picture has more than ${LIMITS.picturePixels / 1e6} megapixels`);
     }

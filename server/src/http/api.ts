@@ -20,6 +20,11 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
+export const DONE = { done: true } as const;
+
+/** For a route that checks its own body, to name faults of every kind together. Its schema only describes it. */
+export const readsOwnBody = { bodyLimit: LIMITS.planBytes, validatorCompiler: () => () => true };
+
 export const idParams = z.object({ id: z.string() });
 
 /** The id in a path, or undefined for text that no record could have. */

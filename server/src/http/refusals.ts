@@ -27,6 +27,8 @@ export const notFound = (thing: string) => new Refusal('not_found', `There is no
 
 export const noCareLink = () => new Refusal('no_care_link', 'This account has no active care link');
 
+export const diskFull = () => new Refusal('disk_full', "The server's disk is full; nothing was saved");
+
 export function faultRefusal(code: ErrorCode, faults: Fault[]): Refusal {
   const named = faults.slice(0, LIMITS.faults);
   const lines = named.map(({ place, message }) => (place ? `${place}: ${message}` : message));
@@ -70,7 +72,7 @@ export function refusalOf(error: unknown, log: FastifyBaseLogger): Refusal {
   if (known) return known;
   const { code, message } = logFailure(log, error);
   const cause = `${code ?? ''} ${message}`;
-  if (DISK_FULL.test(cause)) return new Refusal('disk_full', "The server's disk is full; nothing was saved");
+  if (DISK_FULL.test(cause)) return diskFull();
   if (PASSING.test(cause)) return new Refusal('unavailable', 'The server cannot reach its storage; try again soon');
   return new Refusal('internal', 'The server failed');
 }

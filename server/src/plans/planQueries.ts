@@ -1,4 +1,4 @@
-import type { TitleOf } from '@miplan/domain/meals';
+import { resolveMeals, type DayMeal, type TitleOf } from '@miplan/domain/meals';
 import type { PrescribedMeal } from '@miplan/domain/records';
 import { and, sql } from 'drizzle-orm';
 import { meals, mealStates, plans, recipes } from '../db/careTables';
@@ -12,6 +12,14 @@ export const readPlanRange = readTogether({
   prescribed: recordReader(meals, inRange(meals.date)),
   states: recordReader(mealStates, inRange(mealStates.date)),
 });
+
+export function dayMealsOf(
+  { prescribed, states }: Awaited<ReturnType<typeof readPlanRange>>,
+  titleOf: TitleOf,
+): DayMeal[] {
+  const stateById = new Map(states.map((state) => [state.mealId, state]));
+  return resolveMeals(prescribed, (mealId) => stateById.get(mealId), titleOf);
+}
 
 /** One of these rises whenever a range's meals, choices or logs change. */
 export const readPlanRevs = prepared((db) =>

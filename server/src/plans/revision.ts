@@ -7,13 +7,13 @@ import { SLOTS, type Alternative, type Plan, type PrescribedMeal } from '@miplan
 type Serving = Omit<Alternative, 'id'>;
 type Place = Pick<PrescribedMeal, 'date' | 'slot'>;
 
-export interface WantedMeal extends Serving, Place {
+interface WantedMeal extends Serving, Place {
   time: string;
   alternatives: Serving[];
 }
 
 /** The patient's meals from the new plan's first day onward. */
-export interface HeldMeals {
+interface HeldMeals {
   meals: PrescribedMeal[];
   loggedIds: Set<string>;
   today: Day;

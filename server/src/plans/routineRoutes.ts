@@ -2,17 +2,15 @@ import { doneReply } from '@miplan/domain/accounts';
 import { readRoutineFile, routineFile } from '@miplan/domain/planFile';
 import { routineReply } from '@miplan/domain/proReplies';
 import { eq } from 'drizzle-orm';
-import { DONE } from '../accounts/accountRoutes';
 import { routines } from '../db/careTables';
 import { only } from '../db/database';
 import { recordReader, saveRecords } from '../db/records';
 import { openMediaLibrary } from '../files/mediaRoutes';
 import { openTo } from '../http/access';
-import { idParams, type Api } from '../http/api';
+import { DONE, idParams, readsOwnBody, type Api } from '../http/api';
 import { faultRefusal } from '../http/refusals';
 import type { Services } from '../services';
 import { takeTurn } from '../sync/turns';
-import { readsOwnBody } from './planRoutes';
 
 const readRoutine = recordReader(routines, eq(routines.removed, false));
 

@@ -14,7 +14,7 @@ import { noCareLink, Refusal } from '../http/refusals';
 import type { Services } from '../services';
 import { nextRev } from './turns';
 
-export interface PatientTurn extends Turn {
+interface PatientTurn extends Turn {
   patientId: string;
 }
 

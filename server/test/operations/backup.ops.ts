@@ -3,7 +3,8 @@ import { existsSync, readdirSync, readFileSync, renameSync, rmSync, statSync, wr
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
-import { busyPatient, fileAt, pdfOf, today, seenBy } from '../../../testing/busyPatient';
+import { busyPatient, fileAt, today, seenBy } from '../../../testing/busyPatient';
+import { pdfOfSize } from '../../../testing/pdf';
 import { apiCaller, openClinic } from '../../../testing/clinic';
 import { neededSetting, newPostgresUrl, query, type Deployment } from '../../../testing/deployment';
 import { deployed, newBucket, started } from './support';
@@ -53,7 +54,7 @@ test('a backup taken amid writes, uploads and removals is whole', async () => {
   let busy = true;
   const working = (async () => {
     while (busy) {
-      const filePath = await patient.upload('report', pdfOf(100));
+      const filePath = await patient.upload('report', pdfOfSize(100));
       reports.push((await patient.write('POST', '/reports', { type: 'lab', date: today, filePath })).reports[0].id);
       if (reports.length > 20) await patient.call('DELETE', `/reports/${reports.shift()}`);
     }

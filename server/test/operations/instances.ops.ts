@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { localMoment } from '@miplan/domain/days';
 import { expect, test } from 'vitest';
-import { fileAt, pdfOf, picture } from '../../../testing/busyPatient';
+import { fileAt, picture } from '../../../testing/busyPatient';
+import { pdfOfSize } from '../../../testing/pdf';
 import { apiCaller, openClinic } from '../../../testing/clinic';
 import { query } from '../../../testing/deployment';
 import { knownMigrations } from '../../src/db/migrations';
@@ -37,7 +38,7 @@ test('two instances migrate once, and share chat and files', async () => {
   await clinic.call('POST', `/pro/care-links/${patient.careLinkId}/messages`, { text: 'Desde la primera' });
   expect(await chat.firstText).toBe('Desde la primera');
 
-  const report = pdfOf(3_000_000);
+  const report = pdfOfSize(3_000_000);
   expect((await fileAt(second.url, patient.token, await patient.upload('report', report))).equals(report)).toBe(true);
   const media = new URL(await clinic.uploadMedia(picture), second.url);
   const part = await fetch(second.url + media.pathname, {

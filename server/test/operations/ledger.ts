@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { localMoment, noonOf, shiftDay } from '@miplan/domain/days';
 import { expect } from 'vitest';
-import { fileAt, pdfOf, today } from '../../../testing/busyPatient';
+import { fileAt, today } from '../../../testing/busyPatient';
+import { pdfOfSize } from '../../../testing/pdf';
 import type { Patient } from '../../../testing/clinic';
 
 /** Writes as a phone does, remembering what the server acknowledged and what it left unanswered. */
@@ -26,10 +27,10 @@ export function ledgerOf(url: string, patient: Patient) {
     },
     message: (clientId = randomUUID()) =>
       attempt(async () => {
-        await patient.write('POST', '/messages', { clientId, text: pdfOf(2000).toString('base64') });
+        await patient.write('POST', '/messages', { clientId, text: pdfOfSize(2000).toString('base64') });
         acknowledged.messages.add(clientId);
       }),
-    upload: (clientId = randomUUID(), bytes = pdfOf(200_000)) =>
+    upload: (clientId = randomUUID(), bytes = pdfOfSize(200_000)) =>
       attempt(async () => {
         const form = new FormData();
         form.append('clientId', clientId);

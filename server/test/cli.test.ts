@@ -111,6 +111,8 @@ describe('patients', () => {
     expect(printed).toContain(`/invitacion/${code}`);
     expect(printed).toContain('█▀▀▀▀▀█');
     expect(await miplan('invitations')).toMatch(new RegExp(`${code} +pending +${email} +${shiftDay(today, 1)} 23:59`));
+    expect(await failure(['invite', email.toUpperCase()])).toContain(`already has the unused code ${code}`);
+    expect(await failure(['invite', '--expires', 'ayer'])).toContain('has already passed');
     await miplan('invitations', 'revoke', code.toLowerCase());
     await expect(apiCaller(server.url)('POST', '/invitations/validate', { code })).rejects.toMatchObject({
       status: 410,
@@ -121,7 +123,9 @@ describe('patients', () => {
     const patient = await clinic.enrol();
     expect(await failure(['end', patient.email])).toContain('--yes');
     expect((await patient.call('GET', '/me')).careLink.active).toBe(true);
+    expect(await failure(['invite', patient.email])).toContain('already your patient');
     await miplan('end', patient.email, '--yes');
+    expect(await failure(['days', patient.email])).toContain('has ended');
     expect((await patient.call('GET', '/me')).careLink).toBeNull();
   });
 });
@@ -154,6 +158,7 @@ describe('publishing', () => {
   test('every fault is listed by its place', async () => {
     const plan = samplePlan({ from: today, days: 1 });
     plan.recipes[1].photoUrl = 'missing.jpg';
+    plan.recipes[2].photoUrl = join(checkout, 'server/demo-media/clips/puente.mp4');
     plan.meals[0].kcal = '350 kcal';
     plan.meals[1].date = '07/01/2030';
     plan.meals[2].recipe = 'paella';
@@ -165,9 +170,11 @@ describe('publishing', () => {
       'meals[3].portionText',
       'meals[2].recipe',
       'recipes[1].photoUrl',
+      'recipes[2].photoUrl',
     ]);
+    expect(printed).toContain('recipes[2].photoUrl: The file is MP4; send one of JPG, PNG, WEBP');
     expect(printed).toContain('meals[1].date: must be a real date, as YYYY-MM-DD');
-    expect(printed).toContain('meals[3].portionText: Invalid input: expected string');
+    expect(printed).toContain('meals[3].portionText: is missing');
   });
 
   test.each([
@@ -242,7 +249,7 @@ describe("a patient's record", () => {
       /Lentejas estofadas +1 of 1 +Pollo con arroz ×1/,
     );
     expect(await miplan('metrics', patient.email)).toMatch(/weight +71\.5 kg/);
-    expect(await miplan('reports', 'list', patient.email)).toMatch(/2020-05-04 +lab/);
+    expect(await miplan('reports', patient.email)).toMatch(/2020-05-04 +lab/);
   });
 
   test("a patient's escapes stay text, and --json keeps them exactly", async () => {

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { rangeOf, readDay } from '../src/cli/dates';
+import { faultLines } from '../src/cli/faultLines';
 import { matchPatient } from '../src/cli/pickPatient';
+import { publishedLines } from '../src/cli/publishedLines';
 import { asText } from '../src/cli/terminal';
 
 const TODAY = '2027-03-01';
@@ -32,7 +34,8 @@ describe('dates', () => {
     [{ from: '2027-04-01' }, '2027-04-01', '2027-04-07'],
   ])('a week with %o', (options, from, to) => expect(rangeOf(options, 7, TODAY)).toEqual({ from, to }));
 
-  test('a backward range is refused', () => {
+  test('a backward or overlong range is refused', () => {
+    expect(() => rangeOf({ from: '2026-02-28' }, 7, TODAY)).toThrow('--to 2027-02-28');
     expect(() => rangeOf({ from: TODAY, to: '2027-01-01' }, 7, TODAY)).toThrow('is after --to');
   });
 });
@@ -70,6 +73,31 @@ describe('picking a patient', () => {
   test.each(['', 'bb', 'mar', 'luis@example.com'])('"%s" matches nobody', (typed) => {
     expect(() => matchPatient(links, typed)).toThrow('No patient matches');
   });
+});
+
+test('a fault that fills a list is counted, so that the others are seen', () => {
+  const aisles = Array.from({ length: 40 }, (_, index) => ({
+    place: `recipes[${index}].aisle`,
+    message: 'is missing',
+  }));
+  expect(faultLines([...aisles, { place: 'meals[0].kcal', message: 'is missing' }]).slice(2)).toEqual([
+    'recipes[2].aisle: is missing',
+    '  and 37 more like these',
+    'meals[0].kcal: is missing',
+  ]);
+});
+
+test('publishing tells what it left as it was, and when today has no meals', () => {
+  const plan = { version: 2, startDate: '2027-02-01', endDate: TODAY };
+  const past = ['2027-02-01', '2027-02-02', '2027-02-03'].map((date) => ({ date, slot: 'lunch', reason: 'past' }));
+  const unchanged = [...past, { date: TODAY, slot: 'snack', reason: 'logged' }];
+  expect(publishedLines('Ana', { plan, unchanged }, TODAY).slice(1)).toEqual([
+    'Past days keep their meals: 3 changes left out, 2027-02-01 to 2027-02-03.',
+    'The snack of 2027-03-01 stays, since the patient has logged it.',
+  ]);
+  expect(publishedLines('Ana', { plan, unchanged: [] }, '2027-03-02').slice(1)).toEqual([
+    'It has no meals for today, 2027-03-02.',
+  ]);
 });
 
 describe('text for a terminal', () => {

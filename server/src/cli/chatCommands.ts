@@ -44,6 +44,9 @@ async function read(patient: string, options: ReadOptions) {
   const { messages, more } = await readThread(picked, options.all);
   report(messages, options, () => [
     ...(more ? ['Add --all for earlier messages.'] : []),
+    ...(!options.out && messages.some(({ imagePath }) => imagePath)
+      ? ['Add --out <folder> to save the pictures.']
+      : []),
     ...(messages.length ? messages.flatMap(messageLines) : ['No messages yet.']),
   ]);
   if (options.out) {

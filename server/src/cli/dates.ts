@@ -1,5 +1,6 @@
-import { localDay, localMoment, noonOf, shiftDay, type Day, type DayRange } from '@miplan/domain/days';
+import { daysFrom, localDay, localMoment, noonOf, shiftDay, type Day, type DayRange } from '@miplan/domain/days';
 import { dayField } from '@miplan/domain/fields';
+import { LIMITS } from '@miplan/domain/limits';
 import { Option, type Command } from 'commander';
 import { Problem } from './problem';
 
@@ -34,6 +35,11 @@ export function rangeOf(options: RangeOptions, days: number, today = localDay(ne
   const to = options.to ?? (options.from && options.from > today ? shiftDay(options.from, days - 1) : today);
   const from = options.from ?? shiftDay(to, 1 - days);
   if (from > to) throw new Problem(`--from (${from}) is after --to (${to}).`);
+  if (daysFrom(from, to) >= LIMITS.readDays) {
+    throw new Problem(
+      `At most ${LIMITS.readDays} days are read at once. Add --to ${shiftDay(from, LIMITS.readDays - 1)} or earlier.`,
+    );
+  }
   return { from, to };
 }
 

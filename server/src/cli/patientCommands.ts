@@ -1,16 +1,32 @@
 import { readInvitationCode } from '@miplan/domain/accounts';
-import type { Day } from '@miplan/domain/days';
+import { localDay, type Day } from '@miplan/domain/days';
 import type { CareLinkSummary, Invitation } from '@miplan/domain/proReplies';
 import type { Command } from 'commander';
+import type { Api } from './api';
 import { asProfessional } from './connection';
 import { dayOption, timeLabel } from './dates';
-import { listCareLinks, nameOf, PATIENT_HELP, patientRow, pickPatient } from './pickPatient';
+import { isCurrent, listCareLinks, nameOf, PATIENT_HELP, patientRow, pickPatient } from './pickPatient';
 import { Problem } from './problem';
 import { print, printJson, report, table } from './terminal';
 
+/** A second invitation would start a second, empty care link, and the address would then name both. */
+async function refuseIfInvited(api: Api, email: string): Promise<void> {
+  const link = (await listCareLinks(api)).find(
+    (one) => isCurrent(one) && one.patientEmail === email.trim().toLowerCase(),
+  );
+  if (!link) return;
+  if (link.active) throw new Problem(`${nameOf(link)} is already your patient, and signs in with "Ya tengo cuenta".`);
+  throw new Problem(`${nameOf(link)} already has the unused code ${link.invitationCode}.`, [
+    `Send it again, or withdraw it first: miplan invitations revoke ${link.invitationCode}`,
+  ]);
+}
+
 async function invite(patientEmail: string | undefined, { expires, json }: { expires?: Day; json?: boolean }) {
+  if (expires && expires < localDay(new Date())) throw new Problem(`--expires (${expires}) has already passed.`);
+  const api = asProfessional();
+  if (patientEmail) await refuseIfInvited(api, patientEmail);
   const expiresAt = expires && new Date(`${expires}T23:59:59`).toISOString();
-  const invitation = await asProfessional().call<Invitation>('POST', '/pro/invitations', { patientEmail, expiresAt });
+  const invitation = await api.call<Invitation>('POST', '/pro/invitations', { patientEmail, expiresAt });
   if (json) return printJson(invitation);
   const { default: qr } = await import('qrcode');
   // On a terminal it sets its own colours, so that it scans on a dark background too.
@@ -19,6 +35,7 @@ async function invite(patientEmail: string | undefined, { expires, json }: { exp
   print([
     `Code  ${invitation.code}`,
     `Link  ${invitation.link}`,
+    `It works once, until ${timeLabel(invitation.expiresAt)}.`,
     '',
     `Publish their plan now, so that it is there when they sign in: miplan plan publish ${invitation.code} <file>`,
   ]);

@@ -28,6 +28,8 @@ const folded = (text: string | null) =>
     .replace(/[\s(),]+/g, ' ')
     .trim();
 
+export const isCurrent = ({ state }: CareLinkSummary) => state === 'active' || state === 'invited';
+
 const SHORTEST_ID = 4;
 
 /** Patients choose their own names, so a name never outranks an address, a code or an id. */
@@ -42,7 +44,7 @@ export function matchPatient(links: readonly CareLinkSummary[], typed: string): 
 
   const identified = links.filter(isIdentified);
   const matches = identified.length ? identified : links.filter(isNamed);
-  const current = matches.filter(({ state }) => state === 'active' || state === 'invited');
+  const current = matches.filter(isCurrent);
   const [match, ...others] = current.length ? current : matches;
   if (!match) throw new Problem(`No patient matches "${typed}". "miplan patients" lists them.`);
   if (others.length === 0) return match;
@@ -55,6 +57,7 @@ export function matchPatient(links: readonly CareLinkSummary[], typed: string): 
 export async function pickPatient(typed: string) {
   const api = asProfessional();
   const link = matchPatient(await listCareLinks(api), typed);
+  if (link.state === 'ended') throw new Problem(`The care link with ${nameOf(link)} has ended.`);
   return { api, link, path: `/pro/care-links/${link.id}` };
 }
 

@@ -1,17 +1,19 @@
 import { LIMITS } from '@miplan/domain/limits';
 import { readPlanFile, readRoutineFile } from '@miplan/domain/planFile';
 import { dirname, resolve } from 'node:path';
-import * as z from 'zod/mini';
+import { judgeFormat, PICTURES, VIDEOS } from '../files/formats';
+import { wordFaultsPlainly } from '../wording';
 import { Refusal, type Api } from './api';
+import { faultLines } from './faultLines';
 import { checkFileSize, readJsonFile } from './jsonFile';
 import { Problem } from './problem';
 import { indented, warn } from './terminal';
 
-z.config(z.locales.en());
+wordFaultsPlainly();
 
 const KINDS = {
-  plan: { read: readPlanFile, list: 'recipes', field: 'photoUrl' },
-  routine: { read: readRoutineFile, list: 'exercises', field: 'videoUrl' },
+  plan: { read: readPlanFile, list: 'recipes', field: 'photoUrl', formats: PICTURES },
+  routine: { read: readRoutineFile, list: 'exercises', field: 'videoUrl', formats: VIDEOS },
 };
 export type PrescriptionKind = keyof typeof KINDS;
 
@@ -35,6 +37,12 @@ function localMedia(kind: PrescriptionKind, input: unknown, file: string) {
   });
 }
 
+async function checkMedia(kind: PrescriptionKind, path: string): Promise<void> {
+  await checkFileSize(path, LIMITS.videoBytes);
+  const type = await judgeFormat(path, KINDS[kind].formats);
+  if ('fault' in type) throw new Problem(type.fault);
+}
+
 /** A misspelt optional field, such as `alternativas`, would otherwise vanish unnoticed. */
 function unreadPlaces(input: unknown, content: unknown, place = ''): string[] {
   if (!isFields(input) || !isFields(content)) return [];
@@ -54,13 +62,14 @@ export async function readPrescription(kind: PrescriptionKind, file: string) {
     ({ place }, index, all) => place !== all[index - 1]?.place,
   );
   for (const { place, path } of media) {
-    await checkFileSize(path, LIMITS.videoBytes).catch(({ message }: Problem) => faults.push({ place, message }));
+    await checkMedia(kind, path).catch(({ message }: Problem) => faults.push({ place, message }));
   }
   const refusal = (lines: string[]) => new Problem(`${file} was not published:`, lines);
-  if (faults.length) throw refusal(faults.map(({ place, message }) => `${place || 'the whole file'}: ${message}`));
+  if (faults.length) throw refusal(faultLines(faults));
 
   const unread = 'content' in reading ? unreadPlaces(input, reading.content) : [];
-  if (unread.length) warn([`These are not fields of a ${kind}, and are left out:`, ...indented(unread)]);
+  const unreadLines = faultLines(unread.map((place) => ({ place, message: `is not a field of a ${kind}` })));
+  if (unread.length) warn(['These are left out:', ...indented(unreadLines)]);
 
   return async (api: Api) => {
     const urls = new Map<string, string>();

@@ -1,25 +1,14 @@
-import type { publishReply } from '@miplan/domain/proReplies';
+import { localDay } from '@miplan/domain/days';
 import type { Command } from 'commander';
-import type * as z from 'zod/mini';
 import { nameOf, PATIENT_HELP, pickPatient } from './pickPatient';
 import { readPrescription, type PrescriptionKind } from './prescriptionFile';
-import { counted, indented, print, report } from './terminal';
-
-type PublishReply = z.infer<typeof publishReply>;
-
-const KEPT_BECAUSE = { past: 'the day has passed', logged: 'the patient has logged it' };
+import { publishedLines, type PublishReply } from './publishedLines';
+import { print, report } from './terminal';
 
 async function publish<Reply>(kind: PrescriptionKind, patient: string, file: string) {
   const withMediaOn = await readPrescription(kind, file);
   const { api, link, path } = await pickPatient(patient);
   return { name: nameOf(link), reply: await api.call<Reply>('PUT', `${path}/${kind}`, await withMediaOn(api)) };
-}
-
-function publishedLines(name: string, { plan, unchanged }: PublishReply): string[] {
-  const summary = `The plan of ${name} is at version ${plan.version}, from ${plan.startDate} to ${plan.endDate}.`;
-  if (unchanged.length === 0) return [summary];
-  const kept = unchanged.map(({ date, slot, reason }) => `${date} ${slot}: ${KEPT_BECAUSE[reason]}`);
-  return [summary, `${counted(kept.length, 'meal')} kept as before:`, ...indented(kept)];
 }
 
 export function addPublishCommands(program: Command) {
@@ -33,7 +22,7 @@ export function addPublishCommands(program: Command) {
     .option('--json', 'print JSON')
     .action(async (patient: string, file: string, options) => {
       const { name, reply } = await publish<PublishReply>('plan', patient, file);
-      report(reply, options, () => publishedLines(name, reply));
+      report(reply, options, () => publishedLines(name, reply, localDay(new Date())));
     });
 
   const routine = program.command('routine').description('publish or remove a workout routine');

@@ -63,7 +63,9 @@ export function addRecordCommands(program: Command) {
 
   // The record holds every report, whatever its range.
   const reports = command('reports', 'list or download lab and scale reports');
-  command('list', 'list reports', reports)
+  reports
+    .command('list', { isDefault: true })
+    .description('list reports')
     .argument('<patient>', PATIENT_HELP)
     .option('--json', 'print JSON')
     .action(async (patient: string, options) => {

@@ -1,6 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { LIMITS } from '@miplan/domain/limits';
 import { diskFull, Refusal } from '../http/refusals';
+import { judgeFormat, PICTURES, VIDEOS } from './formats';
 import type { ReadyFile } from './store';
 
 interface FileRules {
@@ -16,10 +17,8 @@ const RULES = {
   meal: { ...photo, verbatim: [] },
   chat: { ...photo, verbatim: [] },
   report: { edgePx: LIMITS.reportEdgePx, quality: 88, verbatim: ['pdf'] },
-  media: { ...photo, verbatim: ['mp4', 'm4v', 'mov', 'webm'] },
+  media: { ...photo, verbatim: VIDEOS },
 } satisfies Record<string, FileRules>;
-
-const PICTURES = ['jpg', 'png', 'webp'];
 
 // Decoding a large picture takes hundreds of megabytes, so they go one at a time.
 let lastPicture: Promise<unknown> = Promise.resolve();
@@ -47,16 +46,10 @@ async function cleanPicture(path: string, { edgePx, quality }: FileRules): Promi
   }
 }
 
-/** Judges a file by its content, whatever its name or declared type. */
 export async function checkFile(path: string, use: keyof typeof RULES): Promise<ReadyFile> {
   const rules: FileRules = RULES[use];
-  const { fileTypeFromFile } = await import('file-type');
-  const type = await fileTypeFromFile(path).catch(() => undefined);
-  const accepted = [...PICTURES, ...rules.verbatim];
-  if (!type || !accepted.includes(type.ext)) {
-    const found = type?.ext.toUpperCase() ?? 'of an unknown type';
-    throw new Refusal('unsupported_file', `The file is ${found}; send one of ${accepted.join(', ').toUpperCase()}`);
-  }
+  const type = await judgeFormat(path, [...PICTURES, ...rules.verbatim]);
+  if ('fault' in type) throw new Refusal('unsupported_file', type.fault);
   let readyPath = path;
   if (PICTURES.includes(type.ext)) {
     const cleaning = lastPicture.then(() => cleanPicture(path, rules));

@@ -3,8 +3,9 @@ import { LIMITS } from '@miplan/domain/limits';
 import { faultsOf, type Fault } from '@miplan/domain/planFile';
 import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
+import { wordFaultsPlainly } from '../wording';
 
-z.config(z.locales.en());
+wordFaultsPlainly();
 
 export class Refusal extends Error {
   readonly status: number;

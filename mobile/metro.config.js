@@ -15,6 +15,11 @@ const LEFT_OUT = [
   [/[\\/]zod[\\/]/, /\/(compile|serialize|[a-z-]*json-schema[a-z-]*)\.c?js$/],
   // Paper's own icon font: the calendar draws Ionicons.
   [/[\\/]react-native-paper[\\/]/, /vector-icons\//],
+  // Only the router imports react-native-web whole, and that would start every component. The app imports each by itself.
+  [
+    /[\\/]react-native-web[\\/]dist[\\/]index\.js$/,
+    /\/(Button|CheckBox|\w+List|ImageBackground|KeyboardAvoidingView|Modal|PanResponder|Picker|ProgressBar|Switch|Touchable\w*)$/,
+  ],
 ];
 
 config.resolver.resolveRequest = (context, name, platform) =>

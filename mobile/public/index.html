@@ -62,6 +62,40 @@
       #root {
         display: flex;
       }
+      .screens,
+      .screen {
+        display: flex;
+        flex-direction: column;
+      }
+      .screens {
+        position: relative;
+        flex: 1;
+      }
+      .screen {
+        position: absolute;
+        inset: 0;
+        contain: strict;
+      }
+      /* Out of sight and out of the keyboard's reach, but with its layout kept. */
+      .screen[aria-hidden='true'] {
+        content-visibility: hidden;
+        z-index: -1;
+      }
+      @supports not (content-visibility: hidden) {
+        .screen[aria-hidden='true'] {
+          visibility: hidden;
+        }
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        :root {
+          --rise: rise 220ms cubic-bezier(0.33, 1, 0.68, 1);
+        }
+      }
+      @keyframes rise {
+        from {
+          transform: translateY(var(--rise-by));
+        }
+      }
       #announcer {
         position: fixed;
         top: 0;

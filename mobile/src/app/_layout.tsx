@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { AppFrame } from '@/components/shell/AppFrame';
+import { ScreenStack, StackScreen } from '@/device/navigators';
 import { useLaunch } from '@/hooks/useLaunch';
 import { useAccess } from '@/hooks/useSession';
 
@@ -11,17 +12,17 @@ export default function RootLayout() {
   const access = useAccess();
   return (
     <AppFrame ready={ready}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <ScreenStack>
         <Stack.Protected guard={access === 'linked'}>
-          <Stack.Screen name="(app)" />
+          <StackScreen name="(app)" />
         </Stack.Protected>
         <Stack.Protected guard={access === 'waiting'}>
-          <Stack.Screen name="esperando" />
+          <StackScreen name="esperando" />
         </Stack.Protected>
         <Stack.Protected guard={access === 'signedOut'}>
-          <Stack.Screen name="bienvenida" />
+          <StackScreen name="bienvenida" />
         </Stack.Protected>
-      </Stack>
+      </ScreenStack>
     </AppFrame>
   );
 }

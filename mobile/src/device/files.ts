@@ -21,7 +21,8 @@ export const files: Files = {
     return named(name).size;
   },
   put: (name, bytes) => place(name, (partial) => partial.write(new Uint8Array(bytes))),
-  uriOf: async (name) => (named(name).exists ? named(name).uri : null),
+  uriOf: async (name) => files.uriAtHand(name),
+  uriAtHand: (name) => (named(name).exists ? named(name).uri : null),
   names: async () => (folder().exists ? folder().list() : []).map(({ name }) => name),
   async remove(name) {
     if (named(name).exists) named(name).delete();

@@ -14,6 +14,8 @@ export interface Files {
   keep(name: string, pickedUri: string): Promise<number>;
   put(name: string, bytes: ArrayBuffer, mime: string): Promise<void>;
   uriOf(name: string): Promise<string | null>;
+  /** As `uriOf`, but only if it can be told with no wait. */
+  uriAtHand(name: string): string | null;
   names(): Promise<string[]>;
   remove(name: string): Promise<void>;
   /** Removes every file, and the temporary copies that the pickers left behind. */

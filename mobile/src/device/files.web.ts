@@ -25,8 +25,9 @@ export const files: Files = {
   async uriOf(name) {
     const blob = objectUrls.has(name) ? null : await blobOf(name);
     if (blob && !objectUrls.has(name)) objectUrls.set(name, URL.createObjectURL(blob));
-    return objectUrls.get(name) ?? null;
+    return files.uriAtHand(name);
   },
+  uriAtHand: (name) => objectUrls.get(name) ?? null,
   names: () => keys<string>(store),
   async remove(name) {
     await del(name, store);

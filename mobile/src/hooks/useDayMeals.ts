@@ -10,4 +10,12 @@ export function useDayMeals(day: Day): DayMeal[] {
   return resolveMeals(meals?.values() ?? [], (id) => states?.get(id), titlesIn({ recipes }));
 }
 
+/** One meal, which stays the same object while the day's other meals change. */
+export function useMeal(day: Day, id: string): DayMeal | undefined {
+  const meal = useRow('meals', day, id);
+  const state = useRow('mealStates', day, id);
+  const recipes = useTable('recipes');
+  return meal && resolveMeals([meal], () => state, titlesIn({ recipes }))[0];
+}
+
 export const useRecipeById = (id: string) => useRow('recipes', WHOLE, id);

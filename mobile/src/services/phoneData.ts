@@ -1,5 +1,6 @@
 import { FULL_DAY_MS } from '@miplan/domain/days';
 import { LIMITS } from '@miplan/domain/limits';
+import { afterPaint } from '@/device/afterPaint';
 import { disk } from '@/device/disk';
 import { files } from '@/device/files';
 import { sessionToken } from '@/device/sessionToken';
@@ -18,7 +19,7 @@ async function openFor(session: Session) {
   setDocumentOwner(session.user.id);
   const [loadHistory] = await Promise.all([loadRecords(clockStore.getState().today), loadOutbox(), loadLocalValues()]);
   sessionStore.setState({ launched: true, session, endedBy: null });
-  void loadHistory();
+  afterPaint(loadHistory);
 }
 
 function close(endedBy: 'unauthorized' | 'account_deleted' | null) {

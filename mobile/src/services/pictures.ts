@@ -55,6 +55,8 @@ export function localCopy(source: string): Promise<string | null> {
   return copy;
 }
 
+export const copyAtHand = (source: string) => files.uriAtHand(nameOf(source));
+
 const daysAround = (today: Day) => [
   ...listDays({ from: today, to: shiftDay(today, DAYS_KEPT.after) }),
   ...listDays({ from: shiftDay(today, -DAYS_KEPT.before), to: shiftDay(today, -1) }).reverse(),

@@ -9,6 +9,7 @@ import {
   type WriteOf,
 } from '@miplan/domain/pendingWrites';
 import type { UploadPurpose, WriteHeader } from '@miplan/domain/writes';
+import { afterPaint } from '@/device/afterPaint';
 import { files } from '@/device/files';
 import { nextSender, removeUpload, removeWrite, saveUpload, saveWrites } from '@/stores/outbox';
 import { recordsStore } from '@/stores/records';
@@ -39,8 +40,7 @@ function toWrite(intent: Intent): PendingWrite {
 export async function submit(...intents: Intent[]): Promise<PendingWrite[]> {
   const writes = intents.map(toWrite);
   await saveWrites(writes.map((write) => ({ write, refusal: null })));
-  // The screen draws the change before any sending starts.
-  setTimeout(writeSender.run);
+  afterPaint(writeSender.run);
   return writes;
 }
 

@@ -81,7 +81,7 @@ export async function loadRecords(today: Day): Promise<() => Promise<void>> {
       await new Promise((resume) => setTimeout(resume));
       tables = await load(tables, later.splice(0, PAGES_PER_TURN));
     }
-    if (!tables) return;
+    if (!tables || sessionStore.getState().era !== era) return;
     // A damaged cache keeps what it can show, and is fetched again from the start.
     const position = index.position && { ...index.position, cursor: pagesMatch(index) ? index.position.cursor : 0 };
     show(tables, { position, historyLoaded: true });

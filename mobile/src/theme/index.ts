@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Appearance, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Appearance, StyleSheet, type TextStyle } from 'react-native';
 import { create } from 'zustand';
 import { palettes, type Palette } from './colors';
 
@@ -30,6 +30,17 @@ export const useTheme = (): Theme => useSystemLook((look) => look.theme);
 
 /** Whether the system asks for reduced motion. */
 export const useCalmMotion = (): boolean => useSystemLook((look) => look.calm);
+
+/** Makes a function that gives one style for the same values each time. An inline style is worked out for each element. */
+export function styleFor<Values extends (string | number)[]>(build: (...values: Values) => TextStyle) {
+  const made = new Map<string, TextStyle>();
+  return (...values: Values) => {
+    const key = values.join();
+    const style = made.get(key) ?? StyleSheet.create({ style: build(...values) }).style;
+    made.set(key, style);
+    return style;
+  };
+}
 
 /** Makes a hook that returns the styles for the current scheme, built once for each. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Palette) => Styles) {

@@ -1,14 +1,14 @@
-import { Stack } from 'expo-router';
 import { ChatKeeper } from '@/components/chat/ChatKeeper';
 import { ReminderKeeper } from '@/components/reminders/ReminderKeeper';
 import { SharedFileCatcher } from '@/components/reports/SharedFileCatcher';
+import { ScreenStack } from '@/device/navigators';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 export default function PatientLayout() {
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
       <ChatKeeper />
       <ReminderKeeper />
       <SharedFileCatcher />

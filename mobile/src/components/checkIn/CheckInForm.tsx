@@ -62,6 +62,8 @@ export function CheckInForm({ openedFor }: { openedFor: Day }) {
     else showToast({ text });
   }
 
+  const answer = (scale: CheckInScale, value: number) => changeDraft(day, { [scale]: value });
+
   function switchTo(other: Day) {
     setDay(other);
     setRefused(null);
@@ -109,7 +111,7 @@ export function CheckInForm({ openedFor }: { openedFor: Day }) {
           scale={scale}
           question={t(`${scale}.${day === today ? 'question' : 'pastQuestion'}`)}
           value={answers[scale]}
-          onChange={(value) => changeDraft(day, { [scale]: value })}
+          onChange={answer}
           isMissing={refused !== null && missing.includes(scale)}
           focusRequest={refused?.first === scale ? refused.times : 0}
         />

@@ -1,4 +1,4 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { canAnswerFor } from '@miplan/domain/checkIns';
 import { localDay } from '@miplan/domain/days';
@@ -12,11 +12,5 @@ export function CheckInGate({ requested }: { requested: unknown }) {
   const asked = dayField.safeParse(requested).data;
   const day = asked && asked < openedOn ? asked : openedOn;
   if (!canAnswerFor(day, openedOn)) return <Redirect href={`/check-in/${day}`} />;
-  return (
-    <>
-      {/* On iOS, dragging a slider to the right would otherwise go back. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <CheckInForm openedFor={day} />
-    </>
-  );
+  return <CheckInForm openedFor={day} />;
 }

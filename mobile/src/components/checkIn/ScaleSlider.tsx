@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { haptics } from '@/device/haptics';
 import { focusSlider, sliderProps } from '@/device/slider';
 import { corner, space, useTheme } from '@/theme';
-import { answerText, SCALE_COLORS, scaleName, stopWord } from './scales';
+import { answerText, SCALE_COLORS, scaleName, stopWords } from './scales';
 import { SliderThumb, THUMB_SIZE } from './SliderThumb';
 import { StopDrawing } from './StopDrawing';
 import { useSideDrag } from './useSideDrag';
@@ -19,7 +19,7 @@ interface Props {
   scale: CheckInScale;
   question: string;
   value: number | undefined;
-  onChange: (value: number) => void;
+  onChange: (scale: CheckInScale, value: number) => void;
   /** A save was tried while this one had no answer. */
   isMissing: boolean;
   /** Each new number above 0 moves the focus here. */
@@ -30,6 +30,7 @@ export function ScaleSlider({ scale, question, value, onChange, isMissing, focus
   const { t } = useTranslation('checkIn');
   const { colors } = useTheme();
   const { ink, soft } = SCALE_COLORS[scale];
+  const words = stopWords(scale);
   const slider = useRef<View>(null);
   const [stopWidth, setStopWidth] = useState(0);
   const isTextLarge = useWindowDimensions().fontScale > 1.2;
@@ -39,7 +40,7 @@ export function ScaleSlider({ scale, question, value, onChange, isMissing, focus
     const next = Math.min(MAX, Math.max(MIN, wanted));
     if (next === value) return;
     haptics.tick();
-    onChange(next);
+    onChange(scale, next);
   }
 
   const { handlers, isHeld } = useSideDrag((x) => stopWidth > 0 && set(Math.floor(x / stopWidth) + 1));
@@ -69,7 +70,7 @@ export function ScaleSlider({ scale, question, value, onChange, isMissing, focus
             <Chip icon="arrow-down" tint="amber" label={t('needsAnswer')} />
           ) : (
             <Text variant="section" tone={ink} aria-hidden>
-              {value ? stopWord(scale, value) : '\u00A0'}
+              {value ? words[value - 1] : '\u00A0'}
             </Text>
           )}
         </View>
@@ -101,7 +102,7 @@ export function ScaleSlider({ scale, question, value, onChange, isMissing, focus
                 maxFontSizeMultiplier={1.1}
                 style={styles.word}
               >
-                {stopWord(scale, stop)}
+                {words[stop - 1]}
               </Text>
             </View>
           ))}

@@ -11,8 +11,10 @@ export const SCALE_COLORS = {
 
 export const scaleName = (scale: CheckInScale): string => i18n.t(`checkIn:${scale}.name`);
 
-export const stopWord = (scale: CheckInScale, value: number): string =>
-  i18n.t(`checkIn:${scale}.words`, { returnObjects: true })[value - 1] ?? '';
+export const stopWords = (scale: CheckInScale): readonly string[] =>
+  i18n.t(`checkIn:${scale}.words`, { returnObjects: true });
+
+export const stopWord = (scale: CheckInScale, value: number): string => stopWords(scale)[value - 1] ?? '';
 
 /** Bueno, 4 de 5 */
 export const answerText = (scale: CheckInScale, value: number): string =>

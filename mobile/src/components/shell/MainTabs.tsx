@@ -1,27 +1,16 @@
-import { Tabs } from 'expo-router/js-tabs';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { WaitingLine } from '@/components/delivery/WaitingLine';
+import { TabSet, type TabBarProps } from '@/device/navigators';
 import { TABS, TabStrip } from './TabStrip';
 
-// Already so on phones. In a browser it takes the closed tabs out of the page, and so out of the keyboard's reach.
-if (Platform.OS === 'web') enableScreens();
+const ROUTES = TABS.map(({ route }) => route);
 
-export function MainTabs({ unreadChat = 0 }: { unreadChat?: number }) {
+function BottomBar(props: TabBarProps) {
   return (
-    <Tabs
-      detachInactiveScreens
-      screenOptions={{ headerShown: false }}
-      tabBar={(bar) => (
-        <>
-          <WaitingLine />
-          <TabStrip {...bar} unreadChat={unreadChat} />
-        </>
-      )}
-    >
-      {TABS.map(({ route }) => (
-        <Tabs.Screen key={route} name={route} />
-      ))}
-    </Tabs>
+    <>
+      <WaitingLine />
+      <TabStrip {...props} />
+    </>
   );
 }
+
+export const MainTabs = () => <TabSet routes={ROUTES} bar={BottomBar} />;

@@ -1,10 +1,12 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useKeyboardOpen } from '@/device/keyboard';
+import type { TabBarProps } from '@/device/navigators';
+import { useRow } from '@/hooks/useRecords';
 import { corner, space, themedStyles } from '@/theme';
 
 export const TABS = [
@@ -17,50 +19,63 @@ export const TABS = [
 
 const MAX_BADGE = 99;
 
-export function TabStrip({ state, navigation, insets, unreadChat }: BottomTabBarProps & { unreadChat: number }) {
+interface TabProps {
+  tab: (typeof TABS)[number];
+  active: boolean;
+  unread: number;
+  open: TabBarProps['open'];
+}
+
+function Tab({ tab: { route, word, icon }, active, unread, open }: TabProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const name = t(`tabs.${word}`);
+  const tone = active ? 'spruce' : 'muted';
+  return (
+    <Tappable
+      role="tab"
+      label={unread > 0 ? t('tabs.unread', { tab: name, count: unread }) : name}
+      aria-selected={active}
+      haptic="tick"
+      onPress={() => open(route)}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, active && styles.activePill]}>
+        <Icon name={active ? icon : `${icon}-outline`} size={22} tone={tone} />
+        {unread > 0 && (
+          <View style={styles.badge}>
+            <Text variant="label" tone="onFill" center allowFontScaling={false} style={styles.name}>
+              {unread > MAX_BADGE ? `${MAX_BADGE}+` : unread}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text variant="label" tone={tone} maxFontSizeMultiplier={1.15} numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function TabStrip({ openRoute, open }: TabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const unreadChat = useRow('threads')?.patientUnread ?? 0;
   if (useKeyboardOpen()) return null;
 
   return (
-    <View role="navigation" aria-label={t('tabs.label')} style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" aria-label={t('tabs.label')} style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ route, word, icon }) => {
-          const name = t(`tabs.${word}`);
-          const active = state.routes[state.index]?.name === route;
-          const count = route === 'chat' ? unreadChat : 0;
-          return (
-            <Tappable
-              key={route}
-              role="tab"
-              label={count > 0 ? t('tabs.unread', { tab: name, count }) : name}
-              aria-selected={active}
-              haptic="tick"
-              onPress={() => navigation.navigate(route)}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, active && styles.activePill]}>
-                <Icon name={active ? icon : `${icon}-outline`} size={22} tone={active ? 'spruce' : 'muted'} />
-                {count > 0 && (
-                  <View style={styles.badge}>
-                    <Text variant="label" tone="onFill" center allowFontScaling={false} style={styles.name}>
-                      {count > MAX_BADGE ? `${MAX_BADGE}+` : count}
-                    </Text>
-                  </View>
-                )}
-              </View>
-              <Text
-                variant="label"
-                tone={active ? 'spruce' : 'muted'}
-                maxFontSizeMultiplier={1.15}
-                numberOfLines={1}
-                style={styles.name}
-              >
-                {name}
-              </Text>
-            </Tappable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.route}
+            tab={tab}
+            active={tab.route === openRoute}
+            unread={tab.route === 'chat' ? unreadChat : 0}
+            open={open}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Rise } from '@/components/ui/Rise';
 import { Text } from '@/components/ui/Text';
 import { liveRegion } from '@/device/announce';
+import { Rise } from '@/device/Rise';
 import { hideToast, useToastStore } from '@/stores/toast';
 import { corner, space, themedStyles } from '@/theme';
 

@@ -28,8 +28,8 @@ function DayContent({ day, isToday, onSelect }: { day: Day; isToday: boolean; on
       <PlanNews />
       {isToday && <CheckInPrompt />}
       {isToday && <UnloggedYesterday today={day} onSelect={onSelect} />}
-      {meals.map((meal) => (
-        <DishCard key={meal.id} meal={meal} />
+      {meals.map(({ id }) => (
+        <DishCard key={id} day={day} id={id} />
       ))}
       {meals.length === 0 && <NoMeals day={day} onSelect={onSelect} />}
     </>

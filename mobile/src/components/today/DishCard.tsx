@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import type { Day } from '@miplan/domain/days';
 import { isEaten, type DayMeal } from '@miplan/domain/meals';
 import { AlternativesChip } from '@/components/alternatives/AlternativesChip';
 import { WithdrawnNotice } from '@/components/alternatives/WithdrawnNotice';
@@ -12,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { logMealAs } from '@/hooks/mealLogActions';
 import { openMeal } from '@/hooks/mealPhotoDraft';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
-import { useRecipeById } from '@/hooks/useDayMeals';
+import { useMeal, useRecipeById } from '@/hooks/useDayMeals';
 import { useLocalCopy } from '@/hooks/useLocalCopy';
 import { kcalText, slotName } from '@/i18n/format';
 import { corner, space, themedStyles } from '@/theme';
@@ -44,7 +45,7 @@ function Tick({ meal }: { meal: DayMeal }) {
   return <IconButton icon="checkmark" label={t('clearLog', { slot })} variant="filled" haptic="none" onPress={clear} />;
 }
 
-export function DishCard({ meal }: { meal: DayMeal }) {
+function MealCard({ meal }: { meal: DayMeal }) {
   const { t } = useTranslation(['meal', 'common']);
   const styles = useStyles();
   const today = useCurrentDay();
@@ -92,6 +93,12 @@ export function DishCard({ meal }: { meal: DayMeal }) {
       <View style={styles.edge} />
     </Card>
   );
+}
+
+/** Reads its own meal, so that a log redraws one card. */
+export function DishCard({ day, id }: { day: Day; id: string }) {
+  const meal = useMeal(day, id);
+  return meal && <MealCard meal={meal} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,6 +1,6 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
-import { StyleSheet, Text } from 'react-native';
-import { useTheme, type ColorRole } from '@/theme';
+import { Text } from 'react-native';
+import { styleFor, useTheme, type ColorRole } from '@/theme';
 
 export type Glyph = keyof typeof glyphs;
 
@@ -17,13 +17,21 @@ export function Icon({ name, size = 20, tone = 'spruce' }: Props) {
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, { color: colors[tone], fontSize: size, lineHeight: size, width: size, height: size }]}
+      style={lookOf(size, colors[tone])}
     >
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  glyph: { fontFamily: 'ionicons', textAlign: 'center', userSelect: 'none', includeFontPadding: false },
-});
+const lookOf = styleFor((size: number, color: string) => ({
+  width: size,
+  height: size,
+  color,
+  fontFamily: 'ionicons',
+  fontSize: size,
+  lineHeight: size,
+  textAlign: 'center',
+  userSelect: 'none',
+  includeFontPadding: false,
+}));

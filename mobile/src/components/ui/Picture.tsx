@@ -1,17 +1,17 @@
-import { Image, type ImageSource } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Photo, type PhotoProps } from '@/device/Photo';
 import { corner, themedStyles } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 
 interface Props {
-  source: string | ImageSource | null | undefined;
+  source: string | null | undefined;
   /** Null where the text beside it already says what it shows. */
   label: string | null;
   /** The side of a square thumbnail. Without it the picture is as wide as its parent. */
   size?: number;
   height?: number;
-  fit?: 'cover' | 'contain';
+  fit?: PhotoProps['fit'];
   /** Shown when there is no picture or it cannot be loaded. */
   fallbackIcon?: Glyph;
   style?: StyleProp<ViewStyle>;
@@ -28,21 +28,11 @@ export function Picture({
 }: Props) {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string>();
-  const uri = typeof source === 'string' ? source : source?.uri;
   const shape = size ? { width: size, height: size } : { height, borderRadius: corner.card };
   return (
     <View aria-hidden={label === null} style={[styles.frame, shape, style]}>
-      {uri && uri !== failedUri ? (
-        <Image
-          source={source}
-          accessible={label !== null}
-          accessibilityLabel={label ?? ''}
-          contentFit={fit}
-          cachePolicy="memory"
-          recyclingKey={uri}
-          onError={() => setFailedUri(uri)}
-          style={StyleSheet.absoluteFill}
-        />
+      {source && source !== failedUri ? (
+        <Photo uri={source} label={label} fit={fit} onError={() => setFailedUri(source)} />
       ) : (
         <Icon name={fallbackIcon} size={size ? size * 0.45 : 44} tone="fieldOutline" />
       )}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { Rise } from '@/device/Rise';
 import { keyboardScrollable } from '@/device/keys';
 import { COLUMN_WIDTH, corner, space, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { Rise } from './Rise';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
 

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { textStyles, useTheme, type ColorRole, type TextVariant } from '@/theme';
+import { styleFor, textStyles, useTheme, type ColorRole, type TextVariant } from '@/theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -17,14 +17,15 @@ export function Text({ variant = 'body', tone = 'ink', heading, center, tabular,
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       maxFontSizeMultiplier={variant === 'hero' ? 1.4 : 2}
-      style={[styles[variant], { color: colors[tone] }, center && styles.center, tabular && styles.tabular, style]}
+      style={[lookOf(variant, colors[tone]), center && styles.center, tabular && styles.tabular, style]}
       {...rest}
     />
   );
 }
 
+const lookOf = styleFor((variant: TextVariant, color: string) => ({ ...textStyles[variant], color }));
+
 const styles = StyleSheet.create({
-  ...textStyles,
   center: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

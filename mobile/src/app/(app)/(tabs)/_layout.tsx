@@ -1,6 +1,1 @@
-import { MainTabs } from '@/components/shell/MainTabs';
-import { useRow } from '@/hooks/useRecords';
-
-export default function TabsRoute() {
-  return <MainTabs unreadChat={useRow('threads')?.patientUnread} />;
-}
+export { MainTabs as default } from '@/components/shell/MainTabs';

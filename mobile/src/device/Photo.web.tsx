@@ -1,0 +1,14 @@
+import type { PhotoProps } from './Photo';
+
+export function Photo({ uri, label, fit, onError }: PhotoProps) {
+  return (
+    <img
+      src={uri}
+      alt={label ?? ''}
+      decoding="async"
+      draggable={false}
+      onError={onError}
+      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: fit }}
+    />
+  );
+}

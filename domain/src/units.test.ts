@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { measuredQty, roundAmount, unitAfter, unitKey } from './units';
+import { measuredQty, shownAmount, unitAfter, unitKey } from './units';
 
 test.each([
   ['g', 'G', 'gr', 'gr.', 'Gramo', ' gramos '],
@@ -34,11 +34,16 @@ test.each([
 });
 
 test.each([
-  [1 / 3, 0.33],
-  [0.001, 0.01],
-  [80, 80],
-])('%d is shown as %d', (qty, shown) => {
-  expect(roundAmount(qty)).toBe(shown);
+  [1 / 3, 'unidad', 0.33],
+  [0.001, 'g', 0.01],
+  [80, 'g', 80],
+  [3.99, 'uds', 4],
+  [0.99, '', 1],
+  [1.98, 'cucharadas', 2],
+  [0.9, 'diente', 0.9],
+  [0.99, 'kg', 0.99],
+])('%d %s is shown as %d', (qty, unit, shown) => {
+  expect(shownAmount(qty, unit)).toBe(shown);
 });
 
 test.each([

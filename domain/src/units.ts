@@ -52,11 +52,22 @@ function formsOf(written: string): [singular: string, plural: string] {
 /** The same for every spelling of one unit. A number with no unit counts pieces. */
 export const unitKey = (unit: string): string => plainSpelling(formsOf(unit)[0]) || PIECE;
 
+/** Thirds written as 0.33 add up to 0.99. */
+const NEARLY_WHOLE = 0.03;
+
+/** Rounded, and whole where pieces or spoons fall just short of it. A weight or a volume stays as it is. */
+export function shownAmount(qty: number, unit: string): number {
+  const [singular, plural] = formsOf(unit);
+  const isCounted = singular !== plural || singular === '';
+  const whole = Math.ceil(qty);
+  return isCounted && whole - qty <= NEARLY_WHOLE ? whole : roundAmount(qty);
+}
+
 /** The unit as it reads after `qty`. One that is not a kitchen unit stays as it was written. */
-export const unitAfter = (qty: number, unit: string): string => formsOf(unit)[roundAmount(qty) === 1 ? 0 : 1];
+export const unitAfter = (qty: number, unit: string): string => formsOf(unit)[shownAmount(qty, unit) === 1 ? 0 : 1];
 
 /** Two decimals, but never zero for something that is needed. */
-export const roundAmount = (qty: number): number => Math.max(0.01, Math.round(qty * 100) / 100);
+const roundAmount = (qty: number): number => Math.max(0.01, Math.round(qty * 100) / 100);
 
 /** The ingredient's quantity, or null when it is "al gusto". */
 export function measuredQty({ qty, unit }: Pick<Ingredient, 'qty' | 'unit'>): number | null {

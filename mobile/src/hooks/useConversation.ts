@@ -6,7 +6,8 @@ export function useConversation() {
   const thread = useRow('threads');
   const hasSynced = useHasSynced();
   const historyLoaded = useHistoryLoaded();
-  const messages = newestFirst(useRowsWithRefused('messages'));
+  const rows = useRowsWithRefused('messages');
+  const messages = newestFirst(rows);
   const run = heldRun(messages);
   return {
     /** Newest first, with those that wait and those that were refused. */

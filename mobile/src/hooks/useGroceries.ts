@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import * as z from 'zod/mini';
 import type { DayRange } from '@miplan/domain/days';
 import {
@@ -28,8 +27,7 @@ export const shoppingSpan = localValue<ShoppingSpan>('shopping-span', z.literal(
 export function useGroceries({ from, to }: DayRange): AisleLines[] {
   const meals = useTable('meals');
   const recipes = useTable('recipes');
-  // Compra stays mounted behind the other tabs, where a logged meal must be drawn before this list is.
-  const mealStates = useDeferredValue(useTable('mealStates'));
+  const mealStates = useTable('mealStates');
   return groceriesByAisle({ meals, mealStates, recipes }, { from, to });
 }
 
@@ -40,7 +38,9 @@ export function useStock(): (line: GroceryLine) => Stock {
 }
 
 export function useNamesAtHome(): ReadonlySet<string> {
-  return namesAtHome(useBucket('groceryChecks')?.values() ?? [], useCurrentDay());
+  const checks = useBucket('groceryChecks');
+  const today = useCurrentDay();
+  return namesAtHome(checks?.values() ?? [], today);
 }
 
 export function tickLine({ key, qty }: GroceryLine, { from, to }: DayRange, haveAtHome: boolean) {

@@ -9,11 +9,13 @@ import { savedOrTold } from './actions';
 import { useTable } from './useRecords';
 
 export function useMealOptions({ prescribed }: DayMeal): MealOption[] {
-  return listOptions(prescribed, titlesIn({ recipes: useTable('recipes') }));
+  const recipes = useTable('recipes');
+  return listOptions(prescribed, titlesIn({ recipes }));
 }
 
 export function useOriginalOption({ prescribed }: DayMeal): MealOption {
-  return originalOption(prescribed, titlesIn({ recipes: useTable('recipes') }));
+  const recipes = useTable('recipes');
+  return originalOption(prescribed, titlesIn({ recipes }));
 }
 
 export function useLastEaten({ id }: DayMeal): ReadonlyMap<string, Day> {

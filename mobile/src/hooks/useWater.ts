@@ -14,8 +14,9 @@ import { useBucket, useRow } from './useRecords';
 export const mlText = (ml: number): string => amountText(ml, 'ml', 0);
 
 export function useDayWater(day: Day) {
-  const entries = [...(useBucket('water', day)?.values() ?? [])];
+  const water = useBucket('water', day);
   const plan = useRow('plans');
+  const entries = [...(water?.values() ?? [])];
   return { drunk: drunkMl(entries), goal: waterGoalOn(plan, day), last: lastDrink(entries) };
 }
 

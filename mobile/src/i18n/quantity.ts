@@ -1,4 +1,4 @@
-import { measuredQty, roundAmount, unitAfter } from '@miplan/domain/units';
+import { measuredQty, shownAmount, unitAfter } from '@miplan/domain/units';
 import { i18n } from '.';
 import { amountText } from './format';
 
@@ -6,5 +6,5 @@ import { amountText } from './format';
 export function quantityText(qty: number | null, unit: string): string {
   const measured = measuredQty({ qty, unit });
   if (measured === null) return i18n.t('toTaste', { ns: 'meal' });
-  return amountText(roundAmount(measured), unitAfter(measured, unit)).trim();
+  return amountText(shownAmount(measured, unit), unitAfter(measured, unit)).trim();
 }

@@ -35,7 +35,11 @@ export function keepChatOpen(): () => void {
         void writeSender.run();
         void messageReader.run();
       },
-      onChanges: (changes) => void confirmRecords(changes).catch(() => {}),
+      onChanges(changes) {
+        confirmRecords(changes).catch(() => {});
+        // A message often tells of a new plan, which should be there when it is read.
+        if (changes.messages?.some(({ senderRole }) => senderRole === 'professional')) void recordReader.run();
+      },
       onClosed(code = 0) {
         setShortcut(null);
         redial = setTimeout(dial, pauseAfter((failures += 1)));

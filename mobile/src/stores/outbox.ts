@@ -87,15 +87,12 @@ export const forgetOutbox = () => outboxStore.setState(EMPTY);
 
 /** On disk first: the screen never shows as saved what a restart would lose. */
 export async function saveWrites(entries: readonly WriteEntry[]) {
-  const saved: WriteEntry[] = [];
-  try {
-    for (const entry of entries) {
-      await saveDocument('outbox', writeKey(entry.write), entry);
-      saved.push(entry);
-    }
-  } finally {
-    showWrites(saved);
-  }
+  const outcomes = await Promise.allSettled(
+    entries.map((entry) => saveDocument('outbox', writeKey(entry.write), entry)),
+  );
+  showWrites(entries.filter((_, index) => outcomes[index]?.status === 'fulfilled'));
+  const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+  if (failure) throw failure.reason;
 }
 
 /** Takes a write off the screen's queue. Its document stays, so it is sent again, harmlessly, after a restart. */

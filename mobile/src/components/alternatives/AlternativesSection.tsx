@@ -45,7 +45,7 @@ export function AlternativesSection({ meal }: { meal: DayMeal }) {
           icon="arrow-undo-outline"
           variant="outlined"
           compact
-          onPress={() => flow.choose(original)}
+          onPress={() => flow.actions.choose(original)}
         />
       )}
       <CorrectionDialog question={flow.question} />

@@ -15,7 +15,7 @@ import { numberText } from '@/i18n/format';
 import { lastEatenText, mealOnText, signedNumber } from '@/i18n/optionText';
 import { CorrectionDialog } from './CorrectionDialog';
 import { FoodChanges } from './FoodChanges';
-import { OptionActions } from './OptionActions';
+import { OptionActions, standingOf } from './OptionActions';
 import { OptionFacts, type Fact } from './OptionFacts';
 import { closeComparison, optionSlug, optionsPath } from './paths';
 import { RepeatPage } from './RepeatPage';
@@ -75,7 +75,7 @@ export function ComparisonPage({ meal }: { meal: DayMeal }) {
       title={t(option.alternativeId ? 'alternative' : 'original')}
       subtitle={mealOnText(meal, today)}
       back={optionsPath(meal)}
-      footer={<OptionActions meal={meal} option={option} flow={flow} />}
+      footer={<OptionActions option={option} actions={flow.actions} {...standingOf({ meal, option })} />}
     >
       <RecipeHeading option={option} />
       <Figures meal={meal} option={option} />

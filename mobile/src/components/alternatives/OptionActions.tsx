@@ -1,24 +1,37 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Day } from '@miplan/domain/days';
 import { isEaten } from '@miplan/domain/meals';
+import type { MealOption } from '@miplan/domain/records';
 import { isChosen, type Swap } from '@miplan/domain/swapping';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
-import type { SwapFlow } from '@/hooks/useSwapFlow';
+import type { SwapActions } from '@/hooks/useSwapFlow';
 import { space, TOUCH_TARGET } from '@/theme';
 
-interface Props extends Swap {
-  flow: SwapFlow;
+interface Props extends Standing {
+  option: MealOption;
+  actions: SwapActions;
   compact?: boolean;
 }
 
-export function OptionActions({ meal, option, flow, compact }: Props) {
+export interface Standing {
+  date: Day;
+  chosen: boolean;
+  eaten: boolean;
+}
+
+/** All that an option's controls depend on, so that they are redrawn only when it changes. */
+export function standingOf({ meal, option }: Swap): Standing {
+  const chosen = isChosen(meal, option);
+  return { date: meal.date, chosen, eaten: chosen && isEaten(meal.status) };
+}
+
+export function OptionActions({ option, date, chosen, eaten, actions, compact }: Props) {
   const { t } = useTranslation('alternatives');
   const today = useCurrentDay();
-  const chosen = isChosen(meal, option);
-  const eaten = chosen && isEaten(meal.status);
   // Side by side in equal halves, and one under the other when the text is large.
   const share = { flexGrow: 1, flexBasis: 120 * useWindowDimensions().fontScale, maxWidth: '100%' } as const;
   const button = (action: 'ate' | 'choose' | 'backToOriginal') => ({
@@ -29,7 +42,7 @@ export function OptionActions({ meal, option, flow, compact }: Props) {
   });
   return (
     <View style={styles.actions}>
-      {meal.date <= today && !eaten && <Button {...button('ate')} variant="soft" onPress={() => flow.eat(option)} />}
+      {date <= today && !eaten && <Button {...button('ate')} variant="soft" onPress={() => actions.eat(option)} />}
       {chosen ? (
         <View style={[share, styles.mark]}>
           <Icon name="checkmark-circle" />
@@ -38,7 +51,10 @@ export function OptionActions({ meal, option, flow, compact }: Props) {
           </Text>
         </View>
       ) : (
-        <Button {...button(option.alternativeId ? 'choose' : 'backToOriginal')} onPress={() => flow.choose(option)} />
+        <Button
+          {...button(option.alternativeId ? 'choose' : 'backToOriginal')}
+          onPress={() => actions.choose(option)}
+        />
       )}
     </View>
   );

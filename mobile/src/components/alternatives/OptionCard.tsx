@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Day } from '@miplan/domain/days';
-import { foodsOf, type Food } from '@miplan/domain/dishes';
-import { isChosen, type Swap } from '@miplan/domain/swapping';
+import { foodsOf, searchDish } from '@miplan/domain/dishes';
+import type { MealOption, PrescribedMeal } from '@miplan/domain/records';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -10,30 +11,35 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { useRecipeById } from '@/hooks/useDayMeals';
-import type { SwapFlow } from '@/hooks/useSwapFlow';
+import type { SwapActions } from '@/hooks/useSwapFlow';
 import { kcalText } from '@/i18n/format';
 import { kcalDifferenceText, lastEatenText, servingText } from '@/i18n/optionText';
 import { corner, space, themedStyles } from '@/theme';
 import { DishPicture } from './DishPicture';
-import { OptionActions } from './OptionActions';
+import { OptionActions, type Standing } from './OptionActions';
 import { OptionFacts, type Fact } from './OptionFacts';
 import { openComparison } from './paths';
 
-interface Props extends Swap {
-  flow: SwapFlow;
+interface Props extends Standing {
+  prescribed: PrescribedMeal;
+  option: MealOption;
+  actions: SwapActions;
   atHome: ReadonlySet<string>;
   lastEaten: Day | undefined;
-  /** The ingredients by which a search found it. */
-  found: readonly Food[];
+  /** The search that it matches. */
+  query: string;
 }
 
-export function OptionCard({ meal, option, flow, atHome, lastEaten, found }: Props) {
+export const OptionCard = memo(function OptionCard(props: Props) {
+  const { prescribed, option, actions, atHome, lastEaten, query, ...standing } = props;
   const { t } = useTranslation('alternatives');
   const styles = useStyles();
   const today = useCurrentDay();
-  const foods = foodsOf(useRecipeById(option.recipeId));
+  const recipe = useRecipeById(option.recipeId);
+  const foods = foodsOf(recipe);
+  const found = searchDish(recipe, query) ?? [];
   const stock = { ticked: foods.filter(({ plain }) => atHome.has(plain)).length, total: foods.length };
-  const tag = option.alternativeId ? kcalDifferenceText(option.kcal - meal.prescribed.kcal) : t('original');
+  const tag = option.alternativeId ? kcalDifferenceText(option.kcal - prescribed.kcal) : t('original');
 
   const facts: Fact[] = [];
   if (foods.length > 0) facts.push({ icon: stock.ticked ? 'home' : 'home-outline', text: t('atHome', stock) });
@@ -43,11 +49,11 @@ export function OptionCard({ meal, option, flow, atHome, lastEaten, found }: Pro
   }
 
   return (
-    <Card role="listitem" style={[styles.card, isChosen(meal, option) && styles.chosen]}>
+    <Card role="listitem" style={[styles.card, standing.chosen && styles.chosen]}>
       <Tappable
         label={[option.title, servingText(option), tag, ...facts.map(({ text }) => text)].join(', ')}
         accessibilityHint={t('open')}
-        onPress={() => openComparison(meal, option)}
+        onPress={() => openComparison(prescribed, option)}
         style={styles.summary}
       >
         <View style={styles.dish}>
@@ -68,10 +74,10 @@ export function OptionCard({ meal, option, flow, atHome, lastEaten, found }: Pro
         </View>
         <OptionFacts facts={facts} />
       </Tappable>
-      <OptionActions meal={meal} option={option} flow={flow} compact />
+      <OptionActions option={option} actions={actions} {...standing} compact />
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   card: { padding: space.md, gap: 10 },

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { searchDish } from '@miplan/domain/dishes';
@@ -11,6 +11,7 @@ import { goBack } from '@/components/ui/goBack';
 import { InputField } from '@/components/ui/InputField';
 import { StackPage } from '@/components/ui/StackPage';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { useDrawnCount } from '@/hooks/useDrawnCount';
 import { useNamesAtHome } from '@/hooks/useGroceries';
 import { useLastEaten, useMealOptions } from '@/hooks/useMealOptions';
 import { useTable } from '@/hooks/useRecords';
@@ -19,13 +20,13 @@ import { mealOnText } from '@/i18n/optionText';
 import { space } from '@/theme';
 import { AskInChat } from './AskInChat';
 import { CorrectionDialog } from './CorrectionDialog';
+import { standingOf } from './OptionActions';
 import { OptionCard } from './OptionCard';
 import { optionSlug } from './paths';
 import { RepeatPage } from './RepeatPage';
 import { WithdrawnNotice } from './WithdrawnNotice';
 
-/** About a screenful: the rest is drawn right after it. */
-const CARDS_DRAWN_FIRST = 5;
+const CARDS_ON_A_SCREEN = 3;
 
 export function OptionsPage({ meal }: { meal: DayMeal }) {
   const { t } = useTranslation('alternatives');
@@ -35,18 +36,12 @@ export function OptionsPage({ meal }: { meal: DayMeal }) {
   const atHome = useNamesAtHome();
   const lastEaten = useLastEaten(meal);
   const flow = useSwapFlow(meal, goBack);
+  const drawnCount = useDrawnCount(options.length, CARDS_ON_A_SCREEN);
   const [typed, setTyped] = useState('');
 
   const canSearch = options.length > OPTIONS_WITHOUT_SEARCH;
   const query = canSearch ? typed.trim() : '';
-  const cards = options.flatMap((option) => {
-    const found = searchDish(recipeIn({ recipes }, option.recipeId), query);
-    if (!found) return [];
-    const props = { meal, option, flow, atHome, found, lastEaten: lastEaten.get(option.title) };
-    return <OptionCard key={optionSlug(option)} {...props} />;
-  });
-  // A choice leaves this page, so it must not wait for every card to be redrawn first.
-  const drawn = useDeferredValue(cards, cards.slice(0, CARDS_DRAWN_FIRST));
+  const matches = options.filter((option) => searchDish(recipeIn({ recipes }, option.recipeId), query));
   if (flow.offer) return <RepeatPage offer={flow.offer} onDecline={goBack} />;
 
   return (
@@ -72,9 +67,20 @@ export function OptionsPage({ meal }: { meal: DayMeal }) {
           onChangeText={setTyped}
         />
       )}
-      {cards.length > 0 ? (
+      {matches.length > 0 ? (
         <View role="list" style={styles.list}>
-          {drawn}
+          {matches.slice(0, drawnCount).map((option) => (
+            <OptionCard
+              key={optionSlug(option)}
+              prescribed={meal.prescribed}
+              option={option}
+              actions={flow.actions}
+              atHome={atHome}
+              lastEaten={lastEaten.get(option.title)}
+              query={query}
+              {...standingOf({ meal, option })}
+            />
+          ))}
         </View>
       ) : (
         <EmptyState

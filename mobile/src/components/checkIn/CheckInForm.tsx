@@ -11,6 +11,7 @@ import { InputField } from '@/components/ui/InputField';
 import { Segments } from '@/components/ui/Segments';
 import { StackPage } from '@/components/ui/StackPage';
 import { Text } from '@/components/ui/Text';
+import { afterPaint } from '@/device/afterPaint';
 import { announce, announceShown } from '@/device/announce';
 import { haptics } from '@/device/haptics';
 import { savedOrTold } from '@/hooks/actions';
@@ -51,11 +52,14 @@ export function CheckInForm({ openedFor }: { openedFor: Day }) {
     isSaving.current = true;
     // Saving the same answers again would mark them as edited.
     const isKept = !changed || (await savedOrTold(submit({ kind: 'checkIn', body: { date: day, ...ready } })));
-    isSaving.current = false;
+    isSaving.current = isKept;
     if (!isKept) return;
-    dropDraft(day);
     haptics.success();
-    router.dismissTo('/');
+    // The form says that it is saved, and only then gives way to Hoy.
+    afterPaint(() => {
+      dropDraft(day);
+      router.dismissTo('/');
+    });
     // Hoy shows today's check-in by itself.
     const text = t('savedFor', { day: relativeDay(day, today) });
     if (day === today) announce(text);

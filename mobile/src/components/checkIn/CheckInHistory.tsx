@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { checkInWeeks } from '@miplan/domain/checkIns';
+import { daysFrom, mondayOf } from '@miplan/domain/days';
 import { WHOLE } from '@miplan/domain/tables';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,7 +23,9 @@ export function CheckInHistory() {
   const checkIns = useTable('checkIns');
   const [span, setSpan] = useState<keyof typeof WEEKS_IN>('fourWeeks');
   const [asList, setAsList] = useState(false);
-  const weeks = checkInWeeks((day) => checkIns.get(day)?.get(WHOLE), today, WEEKS_IN[span]);
+  const firstDay = [...checkIns.keys()].reduce((first, day) => (day < first ? day : first), today);
+  const weeksSinceFirst = daysFrom(mondayOf(firstDay), mondayOf(today)) / 7;
+  const weeks = checkInWeeks((day) => checkIns.get(day)?.get(WHOLE), today, Math.min(WEEKS_IN[span], weeksSinceFirst));
   const isEmpty = checkIns.size === 0;
 
   return (

@@ -1,4 +1,4 @@
-import { Fragment, useDeferredValue } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { daysFrom, type DayRange } from '@miplan/domain/days';
@@ -12,14 +12,14 @@ import { Segments } from '@/components/ui/Segments';
 import { TabPage } from '@/components/ui/TabPage';
 import { Text } from '@/components/ui/Text';
 import { refreshRecords } from '@/hooks/actions';
+import { useDrawnCount } from '@/hooks/useDrawnCount';
 import { shareGroceries, shoppingSpan, useGroceries, useStock } from '@/hooks/useGroceries';
 import { fullDay } from '@/i18n/format';
 import { shoppingDaysText } from '@/i18n/groceryText';
 import { space } from '@/theme';
 import { GroceryRow } from './GroceryRow';
 
-/** About a screenful: the rest is drawn right after it. */
-const ROWS_DRAWN_FIRST = 12;
+const ROWS_ON_A_SCREEN = 9;
 
 interface ListProps {
   range: DayRange;
@@ -61,8 +61,9 @@ function HomeTally({ aisles }: Pick<ListProps, 'aisles'>) {
 
 function Aisles({ range, aisles }: ListProps) {
   const { t } = useTranslation('grocery');
-  const rowCount = useDeferredValue(Infinity, ROWS_DRAWN_FIRST);
-  const rows = aisles.flatMap(({ lines }) => lines).slice(0, rowCount);
+  const total = aisles.reduce((sum, { lines }) => sum + lines.length, 0);
+  const drawnCount = useDrawnCount(total, ROWS_ON_A_SCREEN);
+  const rows = aisles.flatMap(({ lines }) => lines).slice(0, drawnCount);
   return rows.map((line, index) => (
     <Fragment key={line.key}>
       {line.aisle !== rows[index - 1]?.aisle && <SectionTitle title={t(`aisles.${line.aisle}`)} />}

@@ -48,7 +48,8 @@ function MealsInNeed({ line, range }: Props) {
 export function GroceryRow({ line, range }: Props) {
   const { t } = useTranslation('grocery');
   const [expanded, setExpanded] = useState(false);
-  const stock = stockOf(line, useRow('groceryChecks', WHOLE, line.key), range.from);
+  const check = useRow('groceryChecks', WHOLE, line.key);
+  const stock = stockOf(line, check, range.from);
   const name = sentenceCase(line.name);
   return (
     <>

@@ -10,7 +10,8 @@ import { percentText } from '@/i18n/format';
 
 export function WeekAdherenceCard({ today }: { today: Day }) {
   const { t } = useTranslation('progress');
-  const recent = recentAdherence(useTablesInView(SERIES_SOURCES.adherence.collections), today);
+  const tables = useTablesInView(SERIES_SOURCES.adherence.collections);
+  const recent = recentAdherence(tables, today);
   const figure = (percent: number | null) => (percent === null ? t('week.none') : percentText(percent));
   return (
     <GradientCard>

@@ -82,7 +82,11 @@ function MealCard({ meal }: { meal: DayMeal }) {
           </Tappable>
           {meal.date <= today && <Tick meal={meal} />}
         </View>
-        <WithdrawnNotice meal={meal} />
+        {!!meal.withdrawnTitle && (
+          <View style={styles.notice}>
+            <WithdrawnNotice meal={meal} />
+          </View>
+        )}
         <View style={styles.chips}>
           <View aria-hidden>
             <StatusChip status={status} />
@@ -107,6 +111,7 @@ const useStyles = themedStyles((colors) => ({
   content: { paddingLeft: space.lg, paddingRight: space.md, paddingTop: space.md, paddingBottom: 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   dish: { flex: 1, borderRadius: corner.control },
+  notice: { marginTop: space.sm },
   words: { flex: 1 },
   unticked: { borderWidth: 1.5, borderColor: colors.fieldOutline },
   chips: {

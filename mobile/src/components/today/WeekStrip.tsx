@@ -60,9 +60,10 @@ export function WeekStrip({ day, range, onSelect }: { day: Day; range: DayRange;
   const { t } = useTranslation('today');
   const styles = useStyles();
   const calm = useCalmMotion();
+  const { width } = useWindowDimensions();
   const monday = mondayOf(day);
   // On a narrow phone the strip runs into the page's padding, so that each day is still a full-size target.
-  const inner = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * (space.lg - CELL_INSET);
+  const inner = Math.min(width, COLUMN_WIDTH) - 2 * (space.lg - CELL_INSET);
   const cellWidth = Math.max(TOUCH_TARGET, inner / 7);
   const offset = daysFrom(monday, day) * cellWidth;
   const [slide] = useState(() => new Animated.Value(offset));

@@ -37,7 +37,7 @@ export function Banner({ icon, text, detail, tint = 'sage', onPress, action, onD
     <>
       <Icon name={icon} size={22} tone={ink} />
       <View style={styles.words}>
-        <Text variant={onPress || detail ? 'chip' : 'body'} style={styles.text}>
+        <Text variant={onPress || detail || onDismiss ? 'chip' : 'body'} style={styles.text}>
           {text}
         </Text>
         {!!detail && (

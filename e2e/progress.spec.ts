@@ -54,6 +54,19 @@ test('charts are spaced by date, with a sensible axis for one point and for equa
   await expectAccessible(page);
 });
 
+const day = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
+
+test('the calendar reaches another year and month', async ({ page, clinic }) => {
+  await page.clock.setSystemTime('2027-06-20T12:00:00+02:00');
+  await openProgress(page, await clinic.enrol());
+  for (const name of ['Añadir registro: Peso', 'Fecha: 20 de junio de 2027', 'junio 2027'])
+    await button(page, name).click();
+  await page.getByRole('dialog', { name: 'Año' }).getByRole('radio', { name: '2024' }).click();
+  for (let month = 6; month > 2; month -= 1) await button(page, 'Mes anterior').click();
+  await day(page, 'jueves 29 de febrero de 2024').click();
+  await expect(button(page, 'Fecha: 29 de febrero de 2024')).toBeVisible();
+});
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`15 June picked in Madrid is sent as that date, in ${colorScheme}`, async ({ page, clinic }) => {
     await page.emulateMedia({ colorScheme });
@@ -62,9 +75,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await button(page, 'Añadir registro: Peso').click();
     await button(page, 'Fecha: 20 de junio de 2027').click();
     await expect(button(page, 'junio 2027')).toBeVisible();
-    await expect(button(page, '21')).toBeDisabled();
+    await expect(day(page, 'lunes 21 de junio de 2027')).toBeDisabled();
+    await expect(page.getByLabel('2026')).toHaveCount(0);
     await expectAccessible(page);
-    await button(page, '15').click();
+    await day(page, 'martes 15 de junio de 2027').click();
 
     const sent = page.waitForRequest('**/api/metric-entries');
     await saveWeight(page, ' 93,5 kg');
@@ -87,7 +101,7 @@ test('charts and the calendar first opened offline work, and the entry arrives',
   await expect(page.getByText('Usa una sola coma o un solo punto para los decimales.')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: /^Fecha: / }).click();
-  await button(page, String(Number(today.slice(8)))).click();
+  await day(page, /, hoy$/).click();
   await saveWeight(page, '65.5');
   await expect(dots(chart(page, 'peso'))).toHaveCount(1);
 

@@ -19,7 +19,7 @@ interface Props {
   value: Day;
   onChange: (day: Day) => void;
   /** The last day that can be picked. */
-  max?: Day;
+  max: Day;
 }
 
 export function DayField({ label, value, onChange, max }: Props) {

@@ -1,4 +1,4 @@
-import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, ConsoleMessage, LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
@@ -21,3 +21,8 @@ export const PHONE = {
 
 /** Today on the emulated phone, whatever this machine's zone. */
 export const phoneToday = (): string => new Date().toLocaleDateString('sv', { timeZone: PHONE.timezoneId });
+
+/** Chromium logs each refused or offline request as an error, though the app handles it. */
+const FAILED_REQUEST = /^Failed to load resource|^WebSocket connection to .* failed/;
+
+export const isFault = (line: ConsoleMessage) => line.type() === 'error' && !FAILED_REQUEST.test(line.text());

@@ -2,11 +2,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { openClinic, type Clinic, type Patient } from '../../testing/clinic';
 import type { TestServer } from '../../testing/server';
+import { isFault } from './browser';
 
 export { expect };
-
-/** Chromium logs each refused or offline request as an error, though the app handles it. */
-const FAILED_REQUEST = /^Failed to load resource|^WebSocket connection to .* failed/;
 
 interface Fixtures {
   server: Omit<TestServer, 'stop'>;
@@ -30,7 +28,7 @@ export const test = base.extend<Fixtures>({
       const watch = (watched: BrowserContext) => {
         watched.on('weberror', (failure) => faults.push(`Page error: ${failure.error().stack}`));
         watched.on('console', (line) => {
-          if (line.type() === 'error' && !FAILED_REQUEST.test(line.text())) faults.push(`Console: ${line.text()}`);
+          if (isFault(line)) faults.push(`Console: ${line.text()}`);
         });
         watched.on('request', (request) => checkHost(request.url()));
         watched.on('page', (page) => page.on('websocket', (socket) => checkHost(socket.url())));

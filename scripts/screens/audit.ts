@@ -9,8 +9,51 @@ export async function axeViolations(page: Page) {
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`));
 }
 
+const CONTROLS = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab', 'slider'].map((role) => `[role=${role}]`);
+
+const smallControls = (page: Page) =>
+  page.locator(`:is(${CONTROLS}, input, textarea):not([aria-hidden=true]):visible`).evaluateAll((controls) =>
+    controls.flatMap((control) => {
+      const { width, height } = control.getBoundingClientRect();
+      return Math.min(width, height) < 43.5 ? [`${width} by ${height}: ${control.ariaLabel}`] : [];
+    }),
+  );
+
+/** An ISO date, a text's key or placeholder, a missing value, or English. */
+const STRAY =
+  /\d{4}-\d\d-\d\d|\{\{|(?<![@\w./-])[a-z]+[.:_][a-z]\w+(?![@\w./-])|\b(undefined|null|NaN|the|and|of|[Nn]ext|[Cc]lose|[Ll]oading)\b/g;
+
+export async function strayWords(page: Page) {
+  const names = await page.locator('[aria-label]').evaluateAll((named) => named.map(({ ariaLabel }) => ariaLabel));
+  const words = [await page.locator('body').innerText(), ...names].join('\n');
+  return [...new Set(words.match(STRAY))].map((word) => `stray: ${word}`);
+}
+
+/** The texts that are wider than their box, and the words of a control or a heading that are split across lines. */
+const clippedTexts = (page: Page) =>
+  page.locator('[dir="auto"]:not(input, textarea):visible').evaluateAll((texts) =>
+    texts.flatMap((text) => {
+      const isCut = text.scrollWidth > text.clientWidth + 2 && getComputedStyle(text).textOverflow !== 'ellipsis';
+      if (isCut) return [`clipped: ${text.textContent}`];
+      const node = text.firstChild;
+      if (!(node instanceof Text) || !text.closest('button, [role=radio], [role=tab], [role=heading]')) return [];
+      return [...node.data.matchAll(/[\p{L}\d]+/gu)].flatMap(({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const tops = [...new Set([...range.getClientRects()].map(({ top }) => top))];
+        // Lines past an ellipsis are laid out too, unseen.
+        return tops.length > 1 && tops[1]! < text.getBoundingClientRect().bottom - 2 ? [`split: ${word}`] : [];
+      });
+    }),
+  );
+
+export const layoutFaults = async (page: Page) => [
+  ...new Set((await Promise.all([smallControls, clippedTexts, overflowingTexts].map((check) => check(page)))).flat()),
+];
+
 /** The texts that cross a side of the window. */
-export const overflowingTexts = (page: Page) =>
+const overflowingTexts = (page: Page) =>
   page.locator('[dir="auto"]:visible').evaluateAll((texts) =>
     texts.flatMap((text) => {
       const { left, right } = text.getBoundingClientRect();
@@ -23,13 +66,38 @@ export const overflowingTexts = (page: Page) =>
 interface Fiber {
   return: Fiber | null;
   memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
+  memoizedState: Hook | null;
 }
+
+interface Hook {
+  next: Hook | null;
+  memoizedState?: { fontScale?: number };
+  queue?: { dispatch(state: object): void };
+}
+
+/** A browser's `fontScale` is always 1, so this sets the state of each `useWindowDimensions`, until the next resize. */
+const setFontScale = (page: Page, fontScale: number) =>
+  page.locator('div').evaluateAll(async (elements, fontScale) => {
+    const seen = new Set<Fiber>();
+    for (const element of elements) {
+      let fiber: Fiber | null = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+      for (; fiber && !seen.has(fiber); fiber = fiber.return) {
+        seen.add(fiber);
+        for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+          const size = { width: innerWidth, height: innerHeight };
+          if (hook.memoizedState?.fontScale) hook.queue?.dispatch({ ...hook.memoizedState, ...size, fontScale });
+        }
+      }
+    }
+    await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+  }, fontScale);
 
 /**
  * Enlarges text as a phone's 200 % setting does: each up to its own `maxFontSizeMultiplier`, which icons lack.
- * Layouts that read `fontScale` still see 1. Returns the way back.
+ * Returns the way back.
  */
 export async function doubleText(page: Page) {
+  await setFontScale(page, 2);
   const rules = await page.locator('[dir="auto"], [dir="auto"] span, input, textarea').evaluateAll((texts) =>
     texts.flatMap((text, index) => {
       let fiber: Fiber | null = Object.entries(text).find(([key]) => key.startsWith('__reactFiber'))?.[1];
@@ -43,5 +111,8 @@ export async function doubleText(page: Page) {
     }),
   );
   const style = await page.addStyleTag({ content: rules.join('\n') });
-  return () => style.evaluate((element) => element.parentNode?.removeChild(element));
+  return async () => {
+    await style.evaluate((element) => element.parentNode?.removeChild(element));
+    await setFontScale(page, 1);
+  };
 }

@@ -10,14 +10,27 @@ export interface Look {
   width: number;
 }
 
-export async function photograph(page: Page, { colorScheme, width }: Look) {
+export async function settle(page: Page, { colorScheme, width }: Look) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ ...PHONE.viewport, width });
   await page.getByText('Cargando…').first().waitFor({ state: 'hidden' });
   await page.waitForLoadState('networkidle');
   await page.waitForTimeout(SETTLE_MS);
+}
+
+export async function photograph(page: Page, look: Look) {
+  await settle(page, look);
   return page.screenshot();
 }
+
+/** Takes whatever scrolls to its end, or back to its start. */
+export const scrollTo = (page: Page, end: 'start' | 'end') =>
+  page.locator('div:visible').evaluateAll(
+    (boxes, top) => {
+      for (const box of boxes) if (getComputedStyle(box).overflowY === 'auto') box.scrollTop = top;
+    },
+    end === 'end' ? 1e6 : 0,
+  );
 
 /** Lays pictures of one height out in rows, on a transparent ground. */
 export async function contactSheet(pictures: Buffer[], columns: number) {

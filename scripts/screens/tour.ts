@@ -2,17 +2,11 @@ import type { Page } from '@playwright/test';
 import { signIn } from '../../e2e/support/fixtures';
 import { DEMO_SIGN_IN } from '../../server/src/demo/seed';
 import type { Demo } from './demo';
-
-export type Stop = [name: string, open: () => Promise<unknown>];
+import { stepsOn, type Stop } from './steps';
 
 /** Every screen of the demo, in an order in which each can be reached from the one before. */
 export function tour(page: Page, { invitationLink }: Demo): Stop[] {
-  const tap = (name: string | RegExp) => page.getByRole('button', { name }).first().click();
-  const at = (path: string, button?: string | RegExp) => async () => {
-    await page.goto(path);
-    await page.getByRole('heading').first().waitFor();
-    if (button) await tap(button);
-  };
+  const { tap, at, answerCheckIn } = stepsOn(page);
   async function startTheDay() {
     await signIn(page, DEMO_SIGN_IN);
     await tap('Marcar como hecha: Desayuno');
@@ -34,7 +28,7 @@ export function tour(page: Page, { invitationLink }: Demo): Stop[] {
     ['comparison', () => page.getByRole('listitem').nth(1).getByRole('button').first().click()],
     ['groceries', at('/compra')],
     ['check-in', at('/check-in')],
-    ['check-in-answered', () => at('/check-in')().then(() => answerCheckIn(page))],
+    ['check-in-answered', () => at('/check-in')().then(answerCheckIn)],
     ['check-in-history', at('/check-in/historial')],
     [
       'progress',
@@ -48,6 +42,9 @@ export function tour(page: Page, { invitationLink }: Demo): Stop[] {
         ),
     ],
     ['measurement', () => tap(/^Añadir registro/)],
+    ['calendar', () => tap(/^Fecha: /)],
+    ['years', () => tap(/^[a-z]+ \d{4}$/)],
+    ['values', at('/progreso', /^Ver datos/)],
     ['tracking', at('/seguimiento')],
     ['chat', at('/chat')],
     ['more', at('/mas')],
@@ -64,12 +61,4 @@ export function tour(page: Page, { invitationLink }: Demo): Stop[] {
     ['check-in-day', at('/check-in/historial', /Ánimo/i)],
     ['not-found', at('/no-existe')],
   ];
-}
-
-async function answerCheckIn(page: Page) {
-  for (const [index, share] of [0.7, 0.5, 0.7].entries()) {
-    const slider = page.getByRole('slider').nth(index);
-    const { width, height } = (await slider.boundingBox())!;
-    await slider.tap({ position: { x: width * share, y: height / 2 } });
-  }
 }

@@ -79,7 +79,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'es', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-image',
     'expo-localization',
     'expo-video',

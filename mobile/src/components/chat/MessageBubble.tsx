@@ -55,12 +55,12 @@ export function MessageBubble({ message, isRead }: { message: Message; isRead: b
           {time}
         </Text>
         {isOwn && (
-          <>
+          <View style={styles.state}>
             <Icon name={STATES[state].icon} size={16} tone={STATES[state].tone} />
             <Text variant="caption" tone={STATES[state].tone}>
               {t(`state.${state}`)}
             </Text>
-          </>
+          </View>
         )}
       </View>
       {state === 'pending' && !!imagePath && <UploadLine path={imagePath} />}
@@ -91,5 +91,6 @@ const useStyles = themedStyles((colors) => ({
   own: { alignSelf: 'flex-end', backgroundColor: colors.sage, borderBottomRightRadius: space.xs },
   theirs: { alignSelf: 'flex-start', backgroundColor: colors.card, borderBottomLeftRadius: space.xs },
   withPhoto: { width: 264, paddingTop: space.md },
+  state: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
 }));

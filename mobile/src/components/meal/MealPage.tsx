@@ -8,7 +8,7 @@ import { FigureStrip } from '@/components/ui/FigureStrip';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { StackPage } from '@/components/ui/StackPage';
 import { StatusChip } from '@/components/ui/StatusChip';
-import { useDayMeals } from '@/hooks/useDayMeals';
+import { useMeal } from '@/hooks/useDayMeals';
 import { useHasSynced, useHistoryLoaded } from '@/hooks/useRecords';
 import { fullDay, kcalText, sentenceCase, slotName } from '@/i18n/format';
 import { LogButtons } from './LogButtons';
@@ -33,7 +33,7 @@ export function MissingMeal() {
 
 export function MealPage({ day, id }: { day: Day; id: string }) {
   const { t } = useTranslation('meal');
-  const meal = useDayMeals(day).find((each) => each.id === id);
+  const meal = useMeal(day, id);
   if (!meal) return <MissingMeal />;
   const { chosen, prescribed, log } = meal;
   const figures = [

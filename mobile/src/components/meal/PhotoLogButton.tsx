@@ -28,7 +28,13 @@ export function PhotoLogButton({ meal, style }: { meal: DayMeal; style: StylePro
 
   return (
     <>
-      <Button label={t('takePhoto')} icon="camera-outline" variant="outlined" onPress={openCamera} style={style} />
+      <Button
+        label={t(meal.log?.photoPath ? 'preview.retake' : 'takePhoto')}
+        icon="camera-outline"
+        variant="outlined"
+        onPress={openCamera}
+        style={style}
+      />
       {uri ? (
         <NoteSheet
           title={t('preview.title')}

@@ -10,6 +10,9 @@ import { useLocalCopy } from '@/hooks/useLocalCopy';
 import { quantityText } from '@/i18n/quantity';
 import { corner, space, themedStyles } from '@/theme';
 
+/** A longer title is set smaller, or it would push the portion off a small phone's screen. */
+const LARGE_TITLE_CHARS = 48;
+
 export function RecipeHeading({ option, heading = 2 }: { option: MealOption; heading?: 1 | 2 }) {
   const { t } = useTranslation('meal');
   const styles = useStyles();
@@ -19,7 +22,11 @@ export function RecipeHeading({ option, heading = 2 }: { option: MealOption; hea
     <>
       {!!photoUrl && <Picture source={photo} label={t('photoOf', { title: option.title })} />}
       <View style={styles.titles}>
-        <Text variant="title" heading={heading}>
+        <Text
+          variant={option.title.length > LARGE_TITLE_CHARS ? 'section' : 'title'}
+          heading={heading}
+          maxFontSizeMultiplier={1.6}
+        >
           {option.title}
         </Text>
         {option.alternativeId && <Text tone="muted">{t('insteadOf', { title: option.plannedTitle })}</Text>}
@@ -47,7 +54,7 @@ export function RecipeBody({ recipeId }: { recipeId: string }) {
       {steps.length > 0 && <SectionTitle title={t('steps')} />}
       {steps.map((text, index) => (
         <View key={index} accessible style={styles.step}>
-          <Text variant="chip" tone="spruce" center tabular style={styles.number}>
+          <Text variant="chip" tone="spruce" center tabular maxFontSizeMultiplier={1.3} style={styles.number}>
             {index + 1}
           </Text>
           <Text style={styles.instruction}>{text}</Text>

@@ -24,8 +24,8 @@ export function AddEntryButton({ metric }: { metric: Metric }) {
   return (
     <>
       <Button
-        label={t('addEntry')}
-        spokenLabel={t('addEntryTo', { metric: metricName(metric) })}
+        label={t(metric === 'adherence' ? 'logMeals' : 'addEntry')}
+        spokenLabel={metric === 'adherence' ? undefined : t('addEntryTo', { metric: metricName(metric) })}
         variant="soft"
         compact
         onPress={add}

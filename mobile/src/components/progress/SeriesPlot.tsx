@@ -4,11 +4,11 @@ import { daysFrom, shiftDay, type DayRange } from '@miplan/domain/days';
 import type { Metric } from '@miplan/domain/records';
 import Svg from 'react-native-svg';
 import { VictoryAxis, VictoryBar, VictoryLine, VictoryScatter } from '@/device/charts';
-import { dayAndMonthShort, numberText } from '@/i18n/format';
+import { dayAndMonthShort, numberText, percentText } from '@/i18n/format';
 import { faces, useTheme } from '@/theme';
 import { METRIC_LOOKS } from './metricLooks';
 
-const PADDING = { top: 10, right: 18, bottom: 26, left: 44 };
+const PADDING = { top: 10, right: 18, bottom: 26, left: 46 };
 const BAR_SHARE = 0.7;
 
 export interface PlotProps {
@@ -60,7 +60,7 @@ export default function SeriesPlot({
         crossAxis={false}
         offsetX={PADDING.left}
         tickValues={ticks}
-        tickFormat={ticks.map((tick) => numberText(tick))}
+        tickFormat={ticks.map((tick) => (metric === 'adherence' ? percentText(tick) : numberText(tick)))}
         style={{ ...axis, grid: { stroke: colors.outline, strokeDasharray: 'none' } }}
       />
       <VictoryAxis

@@ -41,5 +41,5 @@ export function ValuesButton({ metric, series }: { metric: Metric; series: reado
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
+  row: { flexWrap: 'wrap', rowGap: 0, alignContent: 'center', justifyContent: 'space-between' },
 });

@@ -77,7 +77,7 @@ function ReportDelivery({ report }: { report: Report }) {
   if (!entry.refusal && upload.state !== 'sent') return <UploadLine path={report.filePath} />;
   return (
     <Text variant="caption" tone={entry.refusal ? 'red' : 'muted'}>
-      {entry.refusal ? t('refused', { reason: errorText(entry.refusal) }) : t('pending')}
+      {entry.refusal ? t('refused', { reason: errorText(entry.refusal) }) : t('saved', { ns: 'delivery' })}
     </Text>
   );
 }

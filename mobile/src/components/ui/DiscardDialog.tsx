@@ -5,6 +5,7 @@ export function DiscardDialog({ onDiscard, onStay }: { onDiscard: () => void; on
   const { t } = useTranslation();
   return (
     <ConfirmDialog
+      danger
       title={t('unsaved.title')}
       confirmLabel={t('unsaved.discard')}
       cancelLabel={t('unsaved.stay')}

@@ -145,6 +145,6 @@ const useStyles = themedStyles((colors) => ({
   multiline: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
   suffix: { paddingRight: space.md },
   note: { flexDirection: 'row', gap: space.xs },
-  noteText: { flex: 1 },
+  noteText: { flex: 1, minWidth: 0 },
   count: { textAlign: 'right' },
 }));

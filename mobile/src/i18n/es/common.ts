@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Mi Plan',
   back: 'Volver',
   cancel: 'Cancelar',
   close: 'Cerrar',

@@ -21,6 +21,7 @@ export const progress = {
   goalLine: 'La línea marca la meta de cada día.',
   addEntry: 'Añadir registro',
   addEntryTo: 'Añadir registro: {{metric}}',
+  logMeals: 'Registrar comidas',
   showValues: 'Ver datos',
   showValuesOf: 'Ver datos: {{metric}}',
   entry: {

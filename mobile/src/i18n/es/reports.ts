@@ -8,7 +8,6 @@ export const reports = {
   named: '{{type}} del {{date}}',
   open: 'Abrir: {{name}}',
   remove: 'Eliminar: {{name}}',
-  pending: 'Guardado en este teléfono',
   refused: 'No enviado. {{reason}}',
   unreachable: 'No se pudo descargar el informe. Revisa tu conexión.',
   noViewer: 'No se pudo abrir el informe. Inténtalo de nuevo.',

@@ -35,7 +35,7 @@ async function openFromMore(page: Page, name: string) {
 async function deleteAccount(page: Page, word: string) {
   await button(page, 'Eliminar cuenta').click();
   await field(page, 'Escribe DELETE para confirmar').fill(word);
-  await button(page, 'Eliminar definitivamente').click();
+  await button(page, 'Eliminar para siempre').click();
 }
 
 /** Presses "Abrir en la app" and gives the address, which the browser is kept from opening. */
@@ -138,7 +138,7 @@ test('acceptance 12: typing DELETE signs out, and signing in again shows Waiting
   await expect(page.getByText('Escribe DELETE o ELIMINAR para continuar.')).toBeVisible();
   await expectAccessible(page);
   await field(page, 'Escribe DELETE para confirmar').fill('DELETE');
-  await button(page, 'Eliminar definitivamente').click();
+  await button(page, 'Eliminar para siempre').click();
 
   await expect(page.getByText('Tu cuenta se eliminó')).toBeVisible();
   await expect(page).toHaveURL('/bienvenida');

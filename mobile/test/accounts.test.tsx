@@ -82,7 +82,7 @@ test('acceptance 12: typing DELETE signs out, and signing in again shows Waiting
   await openAppAs(patient, '/privacidad');
   await press('Eliminar cuenta');
   await fill('Escribe DELETE para confirmar', 'DELETE');
-  await press('Eliminar definitivamente');
+  await press('Eliminar para siempre');
   await signInAgain(patient);
   expect(await heading('Esperando invitación')).toBeOnTheScreen();
 });

@@ -31,21 +31,24 @@ export async function strayWords(page: Page) {
 
 /** The texts that are wider than their box, and the words of a control or a heading that are split across lines. */
 const clippedTexts = (page: Page) =>
-  page.locator('[dir="auto"]:not(input, textarea):visible').evaluateAll((texts) =>
-    texts.flatMap((text) => {
-      const isCut = text.scrollWidth > text.clientWidth + 2 && getComputedStyle(text).textOverflow !== 'ellipsis';
-      if (isCut) return [`clipped: ${text.textContent}`];
-      const node = text.firstChild;
-      if (!(node instanceof Text) || !text.closest('button, [role=radio], [role=tab], [role=heading]')) return [];
-      return [...node.data.matchAll(/[\p{L}\d]+/gu)].flatMap(({ 0: word, index }) => {
-        const range = new Range();
-        range.setStart(node, index);
-        range.setEnd(node, index + word.length);
-        const tops = [...new Set([...range.getClientRects()].map(({ top }) => top))];
-        // Lines past an ellipsis are laid out too, unseen.
-        return tops.length > 1 && tops[1]! < text.getBoundingClientRect().bottom - 2 ? [`split: ${word}`] : [];
-      });
-    }),
+  page.locator('[dir="auto"]:not(input, textarea):visible').evaluateAll(
+    (texts, controls) =>
+      texts.flatMap((text) => {
+        const isCut = text.scrollWidth > text.clientWidth + 2 && getComputedStyle(text).textOverflow !== 'ellipsis';
+        const spill = text.getBoundingClientRect().right - text.parentElement!.getBoundingClientRect().right;
+        if (isCut || spill > 2) return [`clipped: ${text.textContent}`];
+        const node = text.firstChild;
+        if (!(node instanceof Text) || !text.closest(`${controls}, [role=heading]`)) return [];
+        return [...node.data.matchAll(/[\p{L}\d]+/gu)].flatMap(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          const tops = [...new Set([...range.getClientRects()].map(({ top }) => top))];
+          // Lines past an ellipsis are laid out too, unseen.
+          return tops.length > 1 && tops[1]! < text.getBoundingClientRect().bottom - 2 ? [`split: ${word}`] : [];
+        });
+      }),
+    CONTROLS,
   );
 
 export const layoutFaults = async (page: Page) => [

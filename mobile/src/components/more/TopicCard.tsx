@@ -18,7 +18,7 @@ export function TopicCard({ icon, tint, title, text }: Props) {
     <Card>
       <View style={styles.heading}>
         <IconDisc icon={icon} tint={tint} />
-        <Text variant="section" heading={2} style={styles.title}>
+        <Text variant="section" heading={2} maxFontSizeMultiplier={1.6} style={styles.title}>
           {title}
         </Text>
       </View>

@@ -20,7 +20,7 @@ export const privacy = {
     word: 'Escribe DELETE para confirmar',
     wordHint: 'También sirve ELIMINAR.',
     wrongWord: 'Escribe DELETE o ELIMINAR para continuar.',
-    confirm: 'Eliminar definitivamente',
+    confirm: 'Eliminar para siempre',
   },
   page: {
     open: 'Eliminar desde la web',

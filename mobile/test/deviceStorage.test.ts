@@ -21,9 +21,10 @@ describe.each([
     expect(await disk.read('outbox', ['two', 'none', 'one'])).toEqual([{ count: 2 }, undefined, { note: 'añejo 🍎' }]);
     await disk.remove('outbox', 'one');
     await disk.remove('outbox', 'none');
-    expect(await disk.keys('outbox')).toEqual(['two']);
+    expect(await disk.readAll('outbox')).toEqual([['two', { count: 2 }]]);
     await disk.clear('outbox');
-    expect([await disk.keys('outbox'), await disk.keys('cache')]).toEqual([[], ['one']]);
+    expect(await disk.readAll('outbox')).toEqual([]);
+    expect((await disk.readAll('cache')).map(([key]) => key)).toEqual(['one']);
   });
 
   test('keeps files by name', async () => {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform, type ViewProps } from 'react-native';
+import { Animated, Easing, type ViewProps } from 'react-native';
 import { useCalmMotion } from '@/theme';
 
 const RISE_MS = 220;
@@ -14,7 +14,7 @@ export function Rise({ distance, style, ...rest }: ViewProps & { distance: numbe
       toValue: 0,
       duration: RISE_MS,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver: true,
     });
     rise.start();
     return () => rise.stop();

@@ -34,9 +34,10 @@ function mend(copy: File, document: unknown) {
 }
 
 export const disk: Disk = {
-  async keys(shelf) {
+  async readAll(shelf) {
     const folder = folderOf(shelf);
-    return folder.exists ? [...new Set(folder.list().map(({ name }) => name.slice(0, -2)))] : [];
+    const keys = new Set(folder.exists ? folder.list().map(({ name }) => name.slice(0, -2)) : []);
+    return Promise.all([...keys].map(async (key) => [key, await readDocument(shelf, key)]));
   },
   read: (shelf, keys) => Promise.all(keys.map((key) => readDocument(shelf, key))),
   async write(shelf, key, document) {

@@ -6,10 +6,14 @@ const store = createStore('miplan-state', 'documents');
 const wholeShelf = (shelf: Shelf) => IDBKeyRange.bound([shelf], [shelf, []]);
 
 export const disk: Disk = {
-  async keys(shelf) {
-    const keys = await store('readonly', (documents) => promisifyRequest(documents.getAllKeys(wholeShelf(shelf))));
-    return (keys as [Shelf, string][]).map(([, key]) => key);
-  },
+  readAll: (shelf) =>
+    store('readonly', async (documents) => {
+      const [keys, stored] = await Promise.all([
+        promisifyRequest(documents.getAllKeys(wholeShelf(shelf))),
+        promisifyRequest(documents.getAll(wholeShelf(shelf))),
+      ]);
+      return (keys as [Shelf, string][]).map(([, key], index): [string, unknown] => [key, stored[index]]);
+    }),
   read: (shelf, keys) =>
     getMany(
       keys.map((key) => [shelf, key]),

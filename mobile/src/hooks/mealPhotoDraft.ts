@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import * as z from 'zod/mini';
 import { LIMITS } from '@miplan/domain/limits';
 import { recoverPhoto, shrinkPhoto } from '@/device/photos';
 import { localValue } from '@/stores/localValues';
+import { openMeal } from './openMeal';
 
 /** The photo log in the making. `uri` is null while the camera is open. */
 export const mealPhotoDraft = localValue(
@@ -11,9 +11,6 @@ export const mealPhotoDraft = localValue(
   z.nullable(z.object({ date: z.string(), id: z.string(), uri: z.nullable(z.string()), note: z.string() })),
   null,
 );
-
-export const openMeal = ({ date, id }: { date: string; id: string }) =>
-  router.navigate({ pathname: '/comida/[day]/[id]', params: { day: date, id } });
 
 async function resumePhotoLog() {
   const draft = mealPhotoDraft.get();

@@ -1,13 +1,12 @@
 import { useStore } from 'zustand';
 import { hasGivenUp, outboxStore, uploadAt } from '@/stores/outbox';
+import { useWriteEntry } from './useOwnWrites';
 
 /** Where the write with this `clientId` is: on this phone, with the server, or turned down by it. */
 export function useDelivery(clientId: string | undefined): 'saved' | 'sent' | 'refused' {
-  return useStore(outboxStore, ({ writes }) => {
-    const entry = writes.find(({ write }) => write.body.clientId === clientId);
-    if (!entry) return 'sent';
-    return entry.refusal ? 'refused' : 'saved';
-  });
+  const entry = useWriteEntry(clientId);
+  if (!entry) return 'sent';
+  return entry.refusal ? 'refused' : 'saved';
 }
 
 export type UploadStatus =

@@ -1,23 +1,22 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { fileOf } from '@miplan/domain/pendingWrites';
 import { mealsOn } from '@miplan/domain/tables';
 import { logIntent } from '@/services/mealLogging';
 import { submit } from '@/services/submit';
-import { hasGivenUp, outboxStore, queuedWrites, removeUpload } from '@/stores/outbox';
+import { countChanges, hasGivenUp, outboxStore, removeUpload } from '@/stores/outbox';
 import { recordsStore } from '@/stores/records';
 
 /** Most writes are sent within this time, and a line about them would only flicker. */
 const SETTLING_MS = 1500;
 
-/** How many changes have been waiting long enough to mention. A write and its file count as one. */
+const isQueued = ({ refusal }: { refusal: string | null }) => !refusal;
+
+/** How many changes have been waiting long enough to mention. */
 export function useWaitingCount(): number {
-  const count = useStore(outboxStore, (outbox) => {
-    const writes = queuedWrites(outbox).filter(({ kind }) => kind !== 'messagesRead');
-    const named = new Set(writes.map(fileOf));
-    return writes.length + outbox.uploads.filter(({ path, refusal }) => !refusal && !named.has(path)).length;
-  });
+  const count = useStore(outboxStore, ({ writes, uploads }) =>
+    countChanges({ writes: writes.filter(isQueued), uploads: uploads.filter(isQueued) }),
+  );
   const isWaiting = count > 0;
   const [hasLasted, setHasLasted] = useState(isWaiting);
   useEffect(() => {

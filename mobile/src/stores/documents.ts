@@ -21,22 +21,27 @@ export async function saveDocument(shelf: Shelf, key: string, data: unknown): Pr
   await disk.write(shelf, key, { format: FORMAT, owner: ownerFor(shelf), data });
 }
 
-/** The documents that are whole, valid and the current user's, by key. */
-export async function loadDocuments<Data>(
-  shelf: Shelf,
-  keys: readonly string[],
-  schema: z.ZodMiniType<Data>,
-): Promise<Map<string, Data>> {
+/** A stored document's data, if it is whole, valid and the current user's. */
+function opened<Data>(shelf: Shelf, stored: unknown, schema: z.ZodMiniType<Data>): Data | undefined {
+  const document = envelope.safeParse(stored).data;
+  return document?.owner === ownerFor(shelf) ? schema.safeParse(document.data).data : undefined;
+}
+
+export async function loadDocuments<Data>(shelf: Shelf, keys: readonly string[], schema: z.ZodMiniType<Data>) {
   const stored = await disk.read(shelf, keys);
-  const loaded = new Map<string, Data>();
-  keys.forEach((key, index) => {
-    const opened = envelope.safeParse(stored[index]).data;
-    const parsed = opened?.owner === ownerFor(shelf) ? schema.safeParse(opened.data) : undefined;
-    if (parsed?.success) loaded.set(key, parsed.data);
-  });
-  return loaded;
+  return stored.map((each) => opened(shelf, each, schema)).filter((data) => data !== undefined);
 }
 
 export async function loadDocument<Data>(shelf: Shelf, key: string, schema: z.ZodMiniType<Data>) {
-  return (await loadDocuments(shelf, [key], schema)).get(key);
+  return (await loadDocuments(shelf, [key], schema)).at(0);
+}
+
+/** Reads a whole shelf at once. The function that it gives opens the documents whose key has that start. */
+export async function loadShelf(shelf: Shelf) {
+  const stored = await disk.readAll(shelf);
+  return <Data>(keyStart: string, schema: z.ZodMiniType<Data>) =>
+    stored.flatMap(([key, each]) => {
+      const data = key.startsWith(keyStart) ? opened(shelf, each, schema) : undefined;
+      return data === undefined ? [] : [{ key, data }];
+    });
 }

@@ -1,7 +1,6 @@
 import * as z from 'zod/mini';
 import { create } from 'zustand';
-import { disk } from '@/device/disk';
-import { loadDocuments, saveDocument } from './documents';
+import { loadShelf, saveDocument } from './documents';
 
 export const localValuesStore = create<{ values: Readonly<Record<string, unknown>> }>(() => ({ values: {} }));
 
@@ -34,8 +33,10 @@ export function localValue<Value>(key: string, schema: z.ZodMiniType<Value>, ini
 }
 
 export async function loadLocalValues() {
-  const loaded = await loadDocuments('local', await disk.keys('local'), z.unknown());
-  localValuesStore.setState({ values: Object.fromEntries(loaded) });
+  const documents = await loadShelf('local');
+  localValuesStore.setState({
+    values: Object.fromEntries(documents('', z.unknown()).map(({ key, data }) => [key, data])),
+  });
 }
 
 export const forgetLocalValues = () => localValuesStore.setState({ values: {} });

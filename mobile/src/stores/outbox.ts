@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod/mini';
 import { create } from 'zustand';
-import { pendingWrite, type PendingWrite } from '@miplan/domain/pendingWrites';
+import { fileOf, pendingWrite, type PendingWrite } from '@miplan/domain/pendingWrites';
 import { UPLOAD_PURPOSES } from '@miplan/domain/writes';
 import { disk } from '@/device/disk';
-import { loadDocument, loadDocuments, saveDocument } from './documents';
+import { loadShelf, saveDocument } from './documents';
 
 /** The error code with which the server refused it. A refused entry is shown, not sent, until it is dismissed. */
 const refusal = z.nullable(z.string());
@@ -37,10 +37,17 @@ export const outboxStore = create<OutboxState>(() => EMPTY);
 export const queuedWrites = ({ writes }: Pick<OutboxState, 'writes'>): PendingWrite[] =>
   writes.filter((entry) => !entry.refusal).map((entry) => entry.write);
 
+/** How many things the patient made among these. A write and its file count once, and a read receipt is not theirs. */
+export function countChanges({ writes, uploads }: Pick<OutboxState, 'writes' | 'uploads'>): number {
+  const made = writes.filter(({ write }) => write.kind !== 'messagesRead');
+  const files = new Set(made.map(({ write }) => fileOf(write)));
+  return made.length + uploads.filter(({ path }) => !files.has(path)).length;
+}
+
 // Each entry is a document of its own: a tap writes only itself, and two browser tabs never overwrite each other.
 const writeKey = ({ body }: PendingWrite) => `write-${body.clientId}`;
 const uploadKey = (path: string) => `upload-${path}`;
-const seqOf = ({ write }: WriteEntry) => write.body.deviceSeq ?? 0;
+const bySeq = (a: WriteEntry, b: WriteEntry) => (a.write.body.deviceSeq ?? 0) - (b.write.body.deviceSeq ?? 0);
 
 const counterDocument = z.object({ deviceId: z.string(), lastSeq: z.number() });
 let counter = { deviceId: '', lastSeq: 0 };
@@ -59,28 +66,26 @@ export function nextSender(): { deviceId: string; deviceSeq: number } {
 }
 
 function showWrites(entries: readonly WriteEntry[]) {
-  outboxStore.setState(({ writes }) => {
-    const byKey = new Map([...writes, ...entries].map((entry) => [writeKey(entry.write), entry]));
-    return { writes: [...byKey.values()].sort((a, b) => seqOf(a) - seqOf(b)) };
-  });
+  const replaced = new Set(entries.map(({ write }) => write.body.clientId));
+  outboxStore.setState(({ writes }) => ({
+    writes: [...writes.filter(({ write }) => !replaced.has(write.body.clientId)), ...entries].sort(bySeq),
+  }));
 }
 
 export async function loadOutbox() {
-  const keys = await disk.keys('outbox');
-  const named = (prefix: string) => keys.filter((key) => key.startsWith(prefix));
-  const [saved, writes, uploads] = await Promise.all([
-    loadDocument('outbox', 'counter', counterDocument),
-    loadDocuments('outbox', named('write-'), writeEntry),
-    loadDocuments('outbox', named('upload-'), uploadEntry),
-  ]);
-  const entries = [...writes.values()].sort((a, b) => seqOf(a) - seqOf(b));
+  const documents = await loadShelf('outbox');
+  const saved = documents('counter', counterDocument).at(0)?.data;
+  const uploads = documents('upload-', uploadEntry).map(({ data }) => data);
+  const entries = documents('write-', writeEntry)
+    .map(({ data }) => data)
+    .sort(bySeq);
   const latest = entries.at(-1)?.write.body;
   savedSeq = saved?.lastSeq ?? 0;
   counter = {
     deviceId: saved?.deviceId ?? latest?.deviceId ?? randomUUID(),
     lastSeq: Math.max(savedSeq, latest?.deviceSeq ?? 0),
   };
-  outboxStore.setState({ ...EMPTY, writes: entries, uploads: [...uploads.values()] });
+  outboxStore.setState({ ...EMPTY, writes: entries, uploads });
 }
 
 export const forgetOutbox = () => outboxStore.setState(EMPTY);
@@ -98,7 +103,7 @@ export async function saveWrites(entries: readonly WriteEntry[]) {
 /** Takes a write off the screen's queue. Its document stays, so it is sent again, harmlessly, after a restart. */
 export function hideWrite(write: PendingWrite) {
   outboxStore.setState(({ writes }) => ({
-    writes: writes.filter((entry) => writeKey(entry.write) !== writeKey(write)),
+    writes: writes.filter((entry) => entry.write.body.clientId !== write.body.clientId),
   }));
 }
 

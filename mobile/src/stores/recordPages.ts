@@ -57,9 +57,7 @@ export const loadPageIndex = () => loadDocument('cache', 'index', indexDocument)
 export const isPageNeededFirst = (key: string, months: readonly string[]) =>
   !key.includes('_') || months.some((month) => key.endsWith(month));
 
-export const readPages = async (keys: readonly string[]) => [
-  ...(await loadDocuments('cache', keys, changesReply)).values(),
-];
+export const readPages = (keys: readonly string[]) => loadDocuments('cache', keys, changesReply);
 
 export function adoptPages(loaded: readonly Changes[]) {
   for (const changes of loaded) for (const key of fileRows(changes)) sums[key] = revSum(pages.get(key));

@@ -1,4 +1,5 @@
-import { AccessibilityInfo, Appearance, StyleSheet, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { AccessibilityInfo, Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 import { create } from 'zustand';
 import { palettes, type Palette } from './colors';
 
@@ -19,17 +20,22 @@ const THEMES: Record<Scheme, Theme> = {
 
 const systemTheme = () => THEMES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
 
-// One subscription to each system setting serves every component.
-const useSystemLook = create(() => ({ theme: systemTheme(), calm: false }));
+export const useSystemLook = create(() => ({ theme: systemTheme(), calm: false }));
 const setCalm = (calm: boolean) => useSystemLook.setState({ calm });
 Appearance.addChangeListener(() => useSystemLook.setState({ theme: systemTheme() }));
 AccessibilityInfo.addEventListener('reduceMotionChanged', setCalm);
 void AccessibilityInfo.isReduceMotionEnabled().then(setCalm);
 
-export const useTheme = (): Theme => useSystemLook((look) => look.theme);
+/** Hands `useSystemLook` down: nearly every component reads it, and a context costs far less than a subscription. */
+export const Look = createContext(useSystemLook.getState());
+
+export const useTheme = (): Theme => use(Look).theme;
 
 /** Whether the system asks for reduced motion. */
-export const useCalmMotion = (): boolean => useSystemLook((look) => look.calm);
+export const useCalmMotion = (): boolean => use(Look).calm;
+
+/** Whether the system's text is so large that a row has no room for decoration. */
+export const useLargeText = (): boolean => useWindowDimensions().fontScale > 1.2;
 
 /** Makes a function that gives one style for the same values each time. An inline style is worked out for each element. */
 export function styleFor<Values extends (string | number)[]>(build: (...values: Values) => TextStyle) {

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { useOriginalOption } from '@/hooks/useMealOptions';
 import { useSwapFlow } from '@/hooks/useSwapFlow';
-import { corner, space, themedStyles } from '@/theme';
+import { corner, space, themedStyles, useLargeText } from '@/theme';
 import { AskInChat } from './AskInChat';
 import { CorrectionDialog } from './CorrectionDialog';
 import { DishPicture } from './DishPicture';
@@ -16,6 +16,7 @@ const PREVIEWS = 3;
 export function AlternativesSection({ meal }: { meal: DayMeal }) {
   const { t } = useTranslation('alternatives');
   const styles = useStyles();
+  const isTextLarge = useLargeText();
   const original = useOriginalOption(meal);
   const flow = useSwapFlow(meal);
   const { alternatives } = meal.prescribed;
@@ -33,7 +34,7 @@ export function AlternativesSection({ meal }: { meal: DayMeal }) {
           icon="swap-horizontal"
           label={t('title')}
           hint={t('approved', { count: alternatives.length })}
-          trailing={previews}
+          trailing={isTextLarge ? undefined : previews}
           onPress={() => openOptions(meal)}
         />
       ) : (

@@ -14,7 +14,7 @@ import { useRecipeById } from '@/hooks/useDayMeals';
 import type { SwapActions } from '@/hooks/useSwapFlow';
 import { kcalText } from '@/i18n/format';
 import { kcalDifferenceText, lastEatenText, servingText } from '@/i18n/optionText';
-import { corner, space, themedStyles } from '@/theme';
+import { corner, space, themedStyles, useLargeText } from '@/theme';
 import { DishPicture } from './DishPicture';
 import { OptionActions, type Standing } from './OptionActions';
 import { OptionFacts, type Fact } from './OptionFacts';
@@ -35,6 +35,7 @@ export const OptionCard = memo(function OptionCard(props: Props) {
   const { t } = useTranslation('alternatives');
   const styles = useStyles();
   const today = useCurrentDay();
+  const isTextLarge = useLargeText();
   const recipe = useRecipeById(option.recipeId);
   const foods = foodsOf(recipe);
   const found = searchDish(recipe, query) ?? [];
@@ -57,9 +58,11 @@ export const OptionCard = memo(function OptionCard(props: Props) {
         style={styles.summary}
       >
         <View style={styles.dish}>
-          <DishPicture recipeId={option.recipeId} size={80} />
+          {!isTextLarge && <DishPicture recipeId={option.recipeId} size={80} />}
           <View style={styles.words}>
-            <Text variant="strong">{option.title}</Text>
+            <Text variant="strong" numberOfLines={4}>
+              {option.title}
+            </Text>
             <Text variant="caption" tone="muted">
               {option.portionText}
             </Text>

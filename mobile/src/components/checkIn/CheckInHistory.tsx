@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { checkInWeeks } from '@miplan/domain/checkIns';
 import { daysFrom, mondayOf } from '@miplan/domain/days';
 import { WHOLE } from '@miplan/domain/tables';
+import { AwaitedRecords } from '@/components/shell/AwaitedRecords';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segments } from '@/components/ui/Segments';
@@ -12,7 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { refreshRecords } from '@/hooks/actions';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { useTable } from '@/hooks/useRecords';
-import { AwaitedRecords } from './AwaitedRecords';
 import { WeekCard } from './WeekCard';
 
 const WEEKS_IN = { fourWeeks: 4, threeMonths: 13 };

@@ -27,7 +27,7 @@ function SavedSummary({ checkIn }: { checkIn: CheckIn }) {
     <Tappable label={label} onPress={openForm} style={row}>
       <View style={styles.words}>
         <Text variant="chip">{t('prompt.summary')}</Text>
-        <DeliveryLine checkIn={checkIn} />
+        <DeliveryLine checkIn={checkIn} lines={2} />
       </View>
       <View style={styles.drawings}>
         {CHECK_IN_SCALES.map((scale) => (

@@ -17,12 +17,12 @@ export function useCheckInDelivery({ stamp }: CheckIn) {
   return { icon: ICONS[state], text: t(`delivery.${state}`, { name }) };
 }
 
-export function DeliveryLine({ checkIn }: { checkIn: CheckIn }) {
+export function DeliveryLine({ checkIn, lines }: { checkIn: CheckIn; lines?: number }) {
   const { icon, text } = useCheckInDelivery(checkIn);
   return (
     <View {...liveRegion} style={styles.line}>
       <Icon name={icon} size={16} tone="muted" />
-      <Text variant="caption" tone="muted" style={styles.text}>
+      <Text variant="caption" tone="muted" numberOfLines={lines} style={styles.text}>
         {text}
       </Text>
     </View>

@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CHECK_IN_STOPS, type CheckInScale } from '@miplan/domain/checkIns';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { haptics } from '@/device/haptics';
 import { focusSlider, sliderProps } from '@/device/slider';
-import { corner, space, useTheme } from '@/theme';
+import { corner, space, useLargeText, useTheme } from '@/theme';
 import { answerText, SCALE_COLORS, scaleName, stopWords } from './scales';
 import { SliderThumb, THUMB_SIZE } from './SliderThumb';
 import { StopDrawing } from './StopDrawing';
@@ -33,7 +33,7 @@ export function ScaleSlider({ scale, question, value, onChange, isMissing, focus
   const words = stopWords(scale);
   const slider = useRef<View>(null);
   const [stopWidth, setStopWidth] = useState(0);
-  const isTextLarge = useWindowDimensions().fontScale > 1.2;
+  const isTextLarge = useLargeText();
   const trackLook = { backgroundColor: colors[soft], marginHorizontal: Math.max(0, (stopWidth - THUMB_SIZE) / 2) };
 
   function set(wanted: number) {

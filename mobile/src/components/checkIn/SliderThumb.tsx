@@ -1,28 +1,9 @@
-import { useEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import type { CheckInScale } from '@miplan/domain/checkIns';
-import { useCalmMotion } from '@/theme';
+import { useSprung } from '@/components/ui/useSprung';
 import { StopDrawing } from './StopDrawing';
 
 export const THUMB_SIZE = 54;
-
-/** A number that springs to each new target, or jumps there under reduced motion. */
-function useSprung(target: number, from = target) {
-  const calm = useCalmMotion();
-  const [value] = useState(() => new Animated.Value(calm ? target : from));
-  useEffect(() => {
-    if (calm) return value.setValue(target);
-    const spring = Animated.spring(value, {
-      toValue: target,
-      speed: 20,
-      bounciness: 7,
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    spring.start();
-    return () => spring.stop();
-  }, [calm, target, value]);
-  return value;
-}
 
 interface Props {
   scale: CheckInScale;

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { daysFrom, type DayRange } from '@miplan/domain/days';
 import { SHOPPING_SPANS, type AisleLines, type ShoppingSpan } from '@miplan/domain/groceries';
 import { BarMeter } from '@/components/ui/BarMeter';
@@ -16,7 +16,7 @@ import { useDrawnCount } from '@/hooks/useDrawnCount';
 import { shareGroceries, shoppingSpan, useGroceries, useStock } from '@/hooks/useGroceries';
 import { fullDay } from '@/i18n/format';
 import { shoppingDaysText } from '@/i18n/groceryText';
-import { space } from '@/theme';
+import { space, useLargeText } from '@/theme';
 import { GroceryRow } from './GroceryRow';
 
 const ROWS_ON_A_SCREEN = 9;
@@ -35,7 +35,7 @@ function ShareButton({ range, aisles }: ListProps) {
     onPress: () => shareGroceries(range, aisles, stock),
   } as const;
   // A large word would leave the title no room.
-  const isTextLarge = useWindowDimensions().fontScale > 1.2;
+  const isTextLarge = useLargeText();
   return isTextLarge ? <IconButton {...share} variant="filled" /> : <Button {...share} compact />;
 }
 

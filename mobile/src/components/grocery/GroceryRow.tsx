@@ -27,7 +27,9 @@ function MealsInNeed({ line, range }: Props) {
       {line.needs.map(({ meal, qty }) => (
         <View key={meal.id} role="listitem" accessible style={styles.need}>
           <View style={styles.meal}>
-            <Text variant="label">{meal.chosen.title}</Text>
+            <Text variant="label" numberOfLines={2}>
+              {meal.chosen.title}
+            </Text>
             <Text variant="caption" tone="muted">
               {t('need', {
                 day: sentenceCase(relativeDay(meal.date, range.from, weekdayAndNumber)),

@@ -20,7 +20,7 @@ export function ToastHost() {
     <View {...liveRegion} style={[styles.area, { height: floor ?? '100%' }]}>
       {toast && (
         <Rise distance={space.lg} style={styles.toast}>
-          <Text tone="onFill" style={styles.text}>
+          <Text tone="onFill" numberOfLines={3} maxFontSizeMultiplier={1.4} style={styles.text}>
             {toast.text}
           </Text>
           {action && <Button label={action.label} onPress={act} variant="bare" tone="onInkAction" compact />}
@@ -50,5 +50,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.ink,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.22)',
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingHorizontal: space.md, paddingVertical: 14, fontSize: 15 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingHorizontal: space.md, marginVertical: 14, fontSize: 15 },
 }));

@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { HeroWater } from '@/components/water/HeroWater';
-import { openMeal } from '@/hooks/mealPhotoDraft';
+import { openMeal } from '@/hooks/openMeal';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { numberText, percentText, slotName } from '@/i18n/format';
 import { corner, space, themedStyles, TOUCH_TARGET } from '@/theme';

@@ -11,12 +11,12 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { logMealAs } from '@/hooks/mealLogActions';
-import { openMeal } from '@/hooks/mealPhotoDraft';
+import { openMeal } from '@/hooks/openMeal';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { useMeal, useRecipeById } from '@/hooks/useDayMeals';
 import { useLocalCopy } from '@/hooks/useLocalCopy';
 import { kcalText, slotName } from '@/i18n/format';
-import { corner, space, themedStyles } from '@/theme';
+import { corner, space, themedStyles, useLargeText } from '@/theme';
 
 function Tick({ meal }: { meal: DayMeal }) {
   const { t } = useTranslation('today');
@@ -49,6 +49,7 @@ function MealCard({ meal }: { meal: DayMeal }) {
   const { t } = useTranslation(['meal', 'common']);
   const styles = useStyles();
   const today = useCurrentDay();
+  const isTextLarge = useLargeText();
   const { chosen, prescribed, log, status } = meal;
   const recipe = useRecipeById(chosen.recipeId);
   const picture = useLocalCopy(status === 'photo' ? log?.photoPath : recipe?.photoUrl);
@@ -62,12 +63,12 @@ function MealCard({ meal }: { meal: DayMeal }) {
       <Pressable accessible={false} tabIndex={-1} onPress={open} style={styles.content}>
         <View style={styles.row}>
           <Tappable label={spoken} onPress={open} style={[styles.row, styles.dish]}>
-            <Picture source={picture} label={null} size={52} />
+            {!isTextLarge && <Picture source={picture} label={null} size={52} />}
             <View style={styles.words}>
               <Text variant="label" tone="muted" tabular>
                 {when}
               </Text>
-              <Text variant="strong" numberOfLines={2}>
+              <Text variant="strong" numberOfLines={isTextLarge ? 4 : 3}>
                 {chosen.title}
               </Text>
               {insteadOf && (

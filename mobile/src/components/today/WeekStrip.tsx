@@ -1,13 +1,13 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, useWindowDimensions, View } from 'react-native';
+import { Animated, useWindowDimensions, View } from 'react-native';
 import { daysFrom, listDays, mondayOf, shiftDay, type Day, type DayRange } from '@miplan/domain/days';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useSprung } from '@/components/ui/useSprung';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { useDayMeals } from '@/hooks/useDayMeals';
 import { dayNumber, fullDay, sentenceCase, weekdayAbbreviation } from '@/i18n/format';
-import { COLUMN_WIDTH, corner, space, themedStyles, TOUCH_TARGET, useCalmMotion, useTheme } from '@/theme';
+import { COLUMN_WIDTH, corner, space, themedStyles, TOUCH_TARGET, useTheme } from '@/theme';
 
 const CELL_INSET = 2;
 
@@ -59,24 +59,12 @@ function DayCell({ day, selected, disabled, onSelect }: CellProps) {
 export function WeekStrip({ day, range, onSelect }: { day: Day; range: DayRange; onSelect: (day: Day) => void }) {
   const { t } = useTranslation('today');
   const styles = useStyles();
-  const calm = useCalmMotion();
   const { width } = useWindowDimensions();
   const monday = mondayOf(day);
   // On a narrow phone the strip runs into the page's padding, so that each day is still a full-size target.
   const inner = Math.min(width, COLUMN_WIDTH) - 2 * (space.lg - CELL_INSET);
   const cellWidth = Math.max(TOUCH_TARGET, inner / 7);
-  const offset = daysFrom(monday, day) * cellWidth;
-  const [slide] = useState(() => new Animated.Value(offset));
-
-  useEffect(() => {
-    if (calm) return slide.setValue(offset);
-    Animated.spring(slide, {
-      toValue: offset,
-      speed: 24,
-      bounciness: 4,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [slide, offset, calm]);
+  const slide = useSprung(daysFrom(monday, day) * cellWidth);
 
   return (
     <View role="radiogroup" aria-label={t('days')} style={[styles.strip, { width: cellWidth * 7 }]}>

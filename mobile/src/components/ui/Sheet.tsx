@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Rise } from '@/device/Rise';
 import { keyboardScrollable } from '@/device/keys';
+import { Rise } from '@/device/Rise';
 import { COLUMN_WIDTH, corner, space, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -27,7 +27,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }: Prop
     <Overlay label={title} onClose={onClose} place="flex-end">
       <Rise distance={320} style={[styles.sheet, { paddingBottom: bottomInset + space.md }]}>
         <View style={styles.header}>
-          <Text variant="section" heading={2} style={styles.title}>
+          <Text variant="section" heading={2} maxFontSizeMultiplier={1.5} style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label={t('close')} variant="soft" onPress={onClose} />

@@ -1,4 +1,5 @@
 import { breakStorage } from './support/breakdowns';
+import { phoneToday } from './support/browser';
 import { expect, expectAccessible, signIn, test as strict } from './support/fixtures';
 
 // React logs the error that its boundary catches.
@@ -23,3 +24,21 @@ for (const [state, home] of HOMES) {
     await expect(page.getByRole('heading', { name: home, exact: true })).toBeVisible();
   });
 }
+
+test.describe('before the app is kept for offline use', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('a chart whose script was lost on the way is drawn on a second try', async ({ page, clinic }) => {
+    const patient = await clinic.enrol();
+    await patient.write('POST', '/metric-entries', { metric: 'weight', value: 70, date: phoneToday() });
+    await page.route(/SeriesPlot/, (route) => route.abort());
+    await signIn(page, patient);
+    await page.getByRole('tab', { name: 'Progreso' }).click();
+    await expect(page.getByRole('heading', { name: 'Algo falló en esta pantalla' })).toBeVisible();
+
+    await page.unroute(/SeriesPlot/);
+    await page.getByRole('button', { name: 'Reintentar' }).click();
+    await page.getByRole('tab', { name: 'Progreso' }).click();
+    await expect(page.getByRole('img', { name: /^Gráfica de peso/ }).locator('svg')).toBeVisible();
+  });
+});

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -9,10 +10,13 @@ import { i18n } from '@/i18n';
 import { space, themedStyles } from '@/theme';
 
 /** Stands in for a layout that threw, so it relies on none of that layout's providers. */
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const styles = useStyles();
   const home = useHome();
   useEffect(() => hideSplash(), []);
+
+  // React remembers a script that failed to download, until the page is loaded again.
+  const tryAgain = error.name === 'AsyncRequireError' ? reloadAppAsync : retry;
 
   function goHome() {
     router.replace(home);
@@ -26,7 +30,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
         heading={1}
         title={i18n.t('crash.title')}
         text={i18n.t('crash.text')}
-        action={{ label: i18n.t('retry'), onPress: () => void retry() }}
+        action={{ label: i18n.t('retry'), onPress: () => void tryAgain() }}
       >
         <Button label={i18n.t('goHome')} variant="bare" onPress={goHome} />
       </EmptyState>

@@ -1,6 +1,7 @@
 import { FULL_DAY_MS, MINUTE_MS } from '@miplan/domain/days';
 import { describe, expect, test } from 'vitest';
 import { newEmail, openClinic } from '../../testing/clinic';
+import { authenticate } from '../src/accounts/sessions';
 import { expectRefusal, PASSWORD as password, stageForFile } from './stage';
 
 const { server, clinic, clock, send, as, anyone, operator, signIn, enrol, tables, changeCaller } = await stageForFile();
@@ -186,4 +187,19 @@ describe('throttles', () => {
     const tries = await Promise.allSettled(Array.from({ length: 16 }, () => signIn({ email, password: 'no es' })));
     expect(tries.filter(({ reason }) => reason.status === 401)).toHaveLength(10);
   });
+});
+
+test('requests that arrive together each get their own account, or their own refusal', async () => {
+  const patients = [await enrol(), await enrol(), await enrol()];
+  const tokens = [...patients, { token: 'unknown' }, ...patients].map(({ token }) => token);
+  const emails = await Promise.all(
+    tokens.map((token) =>
+      authenticate(server.services, token).then(
+        ({ user }) => user.email,
+        ({ code }) => code,
+      ),
+    ),
+  );
+  const own = patients.map(({ email }) => email);
+  expect(emails).toEqual([...own, 'unauthorized', ...own]);
 });

@@ -16,6 +16,9 @@ const LEFT_OUT = [
   [/[\\/]zod[\\/]/, /\/(compile|serialize|[a-z-]*json-schema[a-z-]*)\.c?js$/],
   // Paper's own icon font: the calendar draws Ionicons.
   [/[\\/]react-native-paper[\\/]/, /vector-icons\//],
+  // The router's list of routes, which app.config.ts turns off.
+  [/[\\/]expo-router[\\/]/, /\/views\/Sitemap$/],
+  [/[\\/]react-native-web[\\/]/, /\/Animated(Flat|Section)List$/],
   // Only the router imports react-native-web whole, and that would start every component. The app imports each by itself.
   [
     /[\\/]react-native-web[\\/]dist[\\/]index\.js$/,

@@ -11,7 +11,7 @@ const frame = <Type extends string, Shape extends z.core.$ZodShape>(type: Type, 
  * bodies of `POST /messages` and `POST /messages/read`; and `ping` to learn whether the line is alive.
  */
 export const serverFrame = z.discriminatedUnion('type', [
-  frame('ready', {}),
+  frame('ready', { threads: changesReply.shape.threads }),
   frame('pong', {}),
   frame('ack', { clientId: z.string(), ...changesReply.shape }),
   frame('error', { clientId: z.nullable(z.string()), status: z.number(), ...errorReply.shape }),

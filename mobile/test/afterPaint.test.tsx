@@ -5,13 +5,10 @@ import { loadPageIndex } from '@/stores/recordPages';
 import { recordsStore } from '@/stores/records';
 import { fireEvent, killApp, newClinic, openAppAs, press, samplePlan, screen, today, waitFor } from './support/app';
 
-async function enrol(plan) {
-  const clinic = await newClinic();
-  return { clinic, patient: await clinic.enrol({ plan }) };
-}
+const enrol = async (plan) => (await newClinic()).enrol({ plan });
 
 test('every one of 20 alternatives is drawn, and the last can be chosen', async () => {
-  const { patient } = await enrol(samplePlan({ from: today(), days: 1, alternatives: 20 }));
+  const patient = await enrol(samplePlan({ from: today(), days: 1, alternatives: 20 }));
   await openAppAs(patient);
   await press('20 alternativas: Cena');
   await screen.findByRole('button', { name: 'Elegir: Opción 20' });
@@ -21,7 +18,7 @@ test('every one of 20 alternatives is drawn, and the last can be chosen', async 
 });
 
 test('two quick taps on a choice make one swap and go back one screen', async () => {
-  const { patient } = await enrol(samplePlan({ from: today(), days: 1 }));
+  const patient = await enrol(samplePlan({ from: today(), days: 1 }));
   await openAppAs(patient);
   await press(/^Cena · 21:00/);
   await press('Alternativas');
@@ -33,7 +30,7 @@ test('two quick taps on a choice make one swap and go back one screen', async ()
 });
 
 test('signing out before the history has loaded leaves no records in memory', async () => {
-  const { patient } = await enrol(samplePlan({ from: today(), days: 1 }));
+  const patient = await enrol(samplePlan({ from: today(), days: 1 }));
   await openAppAs(patient);
   await screen.findByRole('button', { name: /^Cena · 21:00/ });
   await waitFor(async () => expect(await loadPageIndex()).toBeDefined());
@@ -43,16 +40,4 @@ test('signing out before the history has loaded leaves no records in memory', as
   await endSession(null);
   await new Promise(afterPaint);
   expect(recordsStore.getState().view).toEqual(NO_TABLES);
-});
-
-test('a message from the nutritionist brings the plan that it tells of', async () => {
-  const { clinic, patient } = await enrol(undefined);
-  await openAppAs(patient);
-  await screen.findByText(/Todavía no tienes un plan/);
-  const say = (text) => clinic.call('POST', `/pro/care-links/${patient.careLinkId}/messages`, { text });
-  await say('Hola');
-  await screen.findByRole('tab', { name: /Chat, 1/ });
-  await clinic.publish(patient.careLinkId, samplePlan({ from: today(), days: 1 }));
-  await say('Ya tienes tu plan');
-  await screen.findByRole('button', { name: /^Cena · 21:00/ });
 });

@@ -18,7 +18,9 @@ export function keepChatOpen(): () => void {
   let failures = 0;
 
   function hangUp() {
-    socket?.close();
+    const open = socket;
+    socket = undefined;
+    open?.close();
     clearTimeout(redial);
   }
 
@@ -28,10 +30,10 @@ export function keepChatOpen(): () => void {
     if (!session?.careLink || !recordsStore.getState().historyLoaded || !connectionStore.getState().online) return;
     const opened = openChatSocket(session.token, {
       onReady() {
+        // Anything may have changed while the line was down.
+        if (failures > 0) void recordReader.run();
         failures = 0;
         setShortcut(opened.send);
-        // The socket tells only what happens from now on.
-        void recordReader.run();
         void writeSender.run();
         void messageReader.run();
       },
@@ -42,6 +44,7 @@ export function keepChatOpen(): () => void {
       },
       onClosed(code = 0) {
         setShortcut(null);
+        if (socket !== opened) return;
         redial = setTimeout(dial, pauseAfter((failures += 1)));
         // A read meets the same refusal, and acts on it.
         if (code >= REFUSED) void recordReader.run();

@@ -47,6 +47,7 @@ export function openChatSocket(token: string, { onReady, onChanges, onClosed }: 
   function hear(frame: ServerFrame) {
     switch (frame.type) {
       case 'ready':
+        onChanges({ threads: frame.threads });
         return onReady();
       case 'ack':
         return awaited.get(frame.clientId)?.({ outcome: 'ok', value: frame });

@@ -101,7 +101,8 @@ function converse(services: Services, listeners: Listeners, socket: WebSocket, l
       own.delete(listener);
       if (own.size === 0) listeners.delete(patientId);
     });
-    send({ type: 'ready' });
+    // Read once the listener is in place, so that no message falls between the two.
+    send({ type: 'ready', threads: await readThreads(db, admitted.careLink.id) });
   }
 
   async function write<Body extends WriteHeader>(kind: WriteKind<Body>, frame: unknown): Promise<void> {

@@ -68,6 +68,8 @@ const overflowingTexts = (page: Page) =>
 /** React's record of a component, which it hangs on the element. */
 interface Fiber {
   return: Fiber | null;
+  child: Fiber | null;
+  sibling: Fiber | null;
   memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
   memoizedState: Hook | null;
 }
@@ -80,16 +82,14 @@ interface Hook {
 
 /** A browser's `fontScale` is always 1, so this sets the state of each `useWindowDimensions`, until the next resize. */
 const setFontScale = (page: Page, fontScale: number) =>
-  page.locator('div').evaluateAll(async (elements, fontScale) => {
-    const seen = new Set<Fiber>();
-    for (const element of elements) {
-      let fiber: Fiber | null = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-      for (; fiber && !seen.has(fiber); fiber = fiber.return) {
-        seen.add(fiber);
-        for (let hook = fiber.memoizedState; hook; hook = hook.next) {
-          const size = { width: innerWidth, height: innerHeight };
-          if (hook.memoizedState?.fontScale) hook.queue?.dispatch({ ...hook.memoizedState, ...size, fontScale });
-        }
+  page.locator('#root').evaluate(async (root, fontScale) => {
+    const size = { width: innerWidth, height: innerHeight, fontScale };
+    const container = Object.entries(root).find(([key]) => key.startsWith('__reactContainer'))?.[1];
+    const fibers: (Fiber | null)[] = [container.stateNode.current];
+    for (const fiber of fibers) {
+      if (fiber) fibers.push(fiber.child, fiber.sibling);
+      for (let hook = fiber?.memoizedState; hook; hook = hook.next) {
+        if (hook.memoizedState?.fontScale) hook.queue?.dispatch({ ...hook.memoizedState, ...size });
       }
     }
     await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));

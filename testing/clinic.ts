@@ -11,7 +11,7 @@ interface InvitationOptions {
   expiresAt?: string;
 }
 
-export interface Invitation {
+interface Invitation {
   code: string;
   link: string;
   careLinkId: string;

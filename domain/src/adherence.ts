@@ -7,7 +7,7 @@ export function dayAdherence(meals: readonly { status: MealStatus }[]): number |
   return Math.round((100 * meals.filter((meal) => isEaten(meal.status)).length) / meals.length);
 }
 
-export interface WeekAdherence {
+interface WeekAdherence {
   weekStart: Day;
   adherence: number | null;
 }

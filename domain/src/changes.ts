@@ -57,7 +57,6 @@ export const syncReply = z.object({
   more: z.boolean(),
   changes: changesReply,
 });
-export type SyncReply = z.infer<typeof syncReply>;
 
 /** `readUpTo` is how far the other side has read. */
 export const messagesReply = z.object({ messages: z.array(messageRecord), more: z.boolean(), readUpTo: z.number() });

@@ -4,7 +4,7 @@ import { plainSpelling, tidySpaces } from './spelling';
 type Dish = Pick<Recipe, 'title' | 'ingredients'>;
 
 /** An ingredient by name alone, whatever its amounts. */
-export interface Food {
+interface Food {
   plain: string;
   name: string;
 }

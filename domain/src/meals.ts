@@ -21,7 +21,7 @@ export interface DayMeal {
 
 export const isEaten = (status: MealStatus | undefined): boolean => status === 'done' || status === 'photo';
 
-export function statusOf(log: Pick<MealLog, 'status' | 'photoPath'> | null): MealStatus {
+function statusOf(log: Pick<MealLog, 'status' | 'photoPath'> | null): MealStatus {
   if (!log) return 'pending';
   if (log.status === 'skipped') return 'skipped';
   return log.photoPath ? 'photo' : 'done';

@@ -81,7 +81,7 @@ const exercise = z.object({
 });
 
 export const routineFile = z.object({ title: label, exercises: listField(exercise, MAX_EXERCISES) });
-export type RoutineFile = z.infer<typeof routineFile>;
+type RoutineFile = z.infer<typeof routineFile>;
 
 // The outlines read whatever is sound in a broken file, so that one refusal can name faults of every kind.
 const ifSound = <Schema extends z.ZodMiniType>(schema: Schema) => z.catch(z.optional(schema), undefined);
@@ -151,7 +151,7 @@ function* planFaults(input: unknown, isOwnMedia: IsOwnMedia): Generator<Fault> {
 }
 
 /** The file's content, or else every fault in it. */
-export type Reading<Content> = { content: Content } | { faults: Fault[] };
+type Reading<Content> = { content: Content } | { faults: Fault[] };
 
 function read<Content>(schema: z.ZodMiniType<Content>, input: unknown, crossFaults: Fault[]): Reading<Content> {
   const { success, data, error } = schema.safeParse(input);

@@ -202,4 +202,3 @@ export const threadRecord = record({
   professionalReadUpTo: number,
   patientUnread: number,
 });
-export type Thread = z.infer<typeof threadRecord>;

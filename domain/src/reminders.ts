@@ -12,7 +12,7 @@ export type ReminderKind = (typeof REMINDER_KINDS)[number];
 const reminderChoice = z.object({ since: z.nullable(dayField), hour: wholeField(0, 23) });
 
 export const reminderChoices = z.record(z.enum(REMINDER_KINDS), reminderChoice);
-export type ReminderChoices = z.infer<typeof reminderChoices>;
+type ReminderChoices = z.infer<typeof reminderChoices>;
 
 export const NO_REMINDERS: ReminderChoices = { checkIn: { since: null, hour: 20 }, metrics: { since: null, hour: 8 } };
 
@@ -22,7 +22,7 @@ export interface Reminder {
   atMs: number;
 }
 
-export type RemindedTables = Pick<Tables, 'checkIns' | 'metricEntries' | 'metricSettings'>;
+type RemindedTables = Pick<Tables, 'checkIns' | 'metricEntries' | 'metricSettings'>;
 
 const DAYS_AHEAD = 28;
 /** Android holds 50 pending notifications, and iOS 64. */

@@ -5,7 +5,7 @@ import type { MeasuredMetric } from './records';
 type SharedFault = 'empty' | 'notANumber' | 'outOfRange';
 
 /** A number, or why the text is not one that can be saved. */
-export type Reading<Fault> = { value: number } | { fault: SharedFault | Fault };
+type Reading<Fault> = { value: number } | { fault: SharedFault | Fault };
 
 const UNIT_SPELLINGS = {
   kg: /\s*(kgs?|kilos?|kilogramos?)\.?$/,

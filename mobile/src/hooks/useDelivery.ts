@@ -9,7 +9,7 @@ export function useDelivery(clientId: string | undefined): 'saved' | 'sent' | 'r
   return entry.refusal ? 'refused' : 'saved';
 }
 
-export type UploadStatus =
+type UploadStatus =
   | { state: 'sent' | 'waiting' | 'failed' }
   | { state: 'sending'; fraction: number }
   | { state: 'refused'; code: string };

@@ -8,7 +8,7 @@ export function pauseAfter(failures: number): number {
   return Math.min(LONGEST_PAUSE_MS, FIRST_PAUSE_MS * 2 ** (failures - 1)) * (0.75 + Math.random() / 4);
 }
 
-export interface BackgroundJob {
+interface BackgroundJob {
   /** Resolves, with the failure if there was one, after a pass that began no earlier than this call. */
   run(): Promise<Failure | null>;
   cancelRetry(): void;

@@ -2,7 +2,7 @@ import type { DayMeal, MealStatus } from '@miplan/domain/meals';
 import type { MealOption } from '@miplan/domain/records';
 import type { Intent } from './submit';
 
-export interface LogChange {
+interface LogChange {
   /** `pending` clears the log. */
   status: MealStatus;
   /** What was eaten, when it is not the option on the card. */

@@ -44,7 +44,7 @@ export async function submit(...intents: Intent[]): Promise<PendingWrite[]> {
   return writes;
 }
 
-export interface PickedFile {
+interface PickedFile {
   uri: string;
   mime: string;
   purpose: UploadPurpose;

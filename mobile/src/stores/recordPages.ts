@@ -18,7 +18,7 @@ const indexDocument = z.object({
   position: z.nullable(z.object({ source: z.string(), cursor: z.number() })),
   sums: z.record(z.string(), z.number()),
 });
-export type PageIndex = z.infer<typeof indexDocument>;
+type PageIndex = z.infer<typeof indexDocument>;
 
 interface Page {
   name: Collection;

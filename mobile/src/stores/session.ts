@@ -28,7 +28,7 @@ const accountDocument = z.discriminatedUnion('state', [
   z.extend(meReply, { state: z.literal('signedIn') }),
   z.object({ state: z.literal('waitingForOwner'), userId: z.string(), sinceMs: z.number() }),
 ]);
-export type StoredAccount = z.infer<typeof accountDocument>;
+type StoredAccount = z.infer<typeof accountDocument>;
 
 export const saveAccount = (account: StoredAccount) => saveDocument('account', 'account', account);
 

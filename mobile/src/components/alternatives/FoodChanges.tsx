@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useRecipeById } from '@/hooks/useDayMeals';
 import { useNamesAtHome } from '@/hooks/useGroceries';
-import { space } from '@/theme';
+import { space, useLargeText } from '@/theme';
 import { DishPicture } from './DishPicture';
 import { OptionFacts } from './OptionFacts';
 
@@ -18,12 +18,13 @@ const ICONS = { adds: 'add-circle-outline', drops: 'remove-circle-outline', shar
 export function FoodChanges({ option, other }: { option: MealOption; other: MealOption }) {
   const { t } = useTranslation('alternatives');
   const changes = compareFoods(useRecipeById(option.recipeId), useRecipeById(other.recipeId));
+  const isTextLarge = useLargeText();
   const atHome = useNamesAtHome();
   const hasAnyAtHome = FOOD_CHANGES.some((change) => changes[change].some(({ plain }) => atHome.has(plain)));
   return (
     <Card style={styles.card}>
       <View style={styles.line}>
-        <DishPicture recipeId={other.recipeId} size={40} />
+        {!isTextLarge && <DishPicture recipeId={other.recipeId} size={40} />}
         <Text variant="strong" heading={2} style={styles.title}>
           {t('compare.against', { title: other.title })}
         </Text>

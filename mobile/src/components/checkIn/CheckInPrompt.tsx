@@ -12,7 +12,7 @@ import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { useHasSynced } from '@/hooks/useRecords';
 import { promptHiddenOn } from '@/stores/checkInDrafts';
-import { space } from '@/theme';
+import { space, useLargeText } from '@/theme';
 import { DeliveryLine, useCheckInDelivery } from './DeliveryLine';
 import { answersText } from './scales';
 import { StopDrawing } from './StopDrawing';
@@ -22,9 +22,11 @@ const openForm = () => router.navigate('/check-in');
 function SavedSummary({ checkIn }: { checkIn: CheckIn }) {
   const { t } = useTranslation('checkIn');
   const { row } = useSurfaces();
-  const label = t('prompt.edit', { answers: answersText(checkIn), delivery: useCheckInDelivery(checkIn).text });
+  const isTextLarge = useLargeText();
+  const delivery = useCheckInDelivery(checkIn).text;
+  const label = t('prompt.edit', { answers: answersText(checkIn), delivery });
   return (
-    <Tappable label={label} onPress={openForm} style={row}>
+    <Tappable label={label} onPress={openForm} style={[row, isTextLarge && styles.stacked]}>
       <View style={styles.words}>
         <Text variant="chip">{t('prompt.summary')}</Text>
         <DeliveryLine checkIn={checkIn} lines={2} />
@@ -59,4 +61,8 @@ export function CheckInPrompt() {
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 }, drawings: { flexDirection: 'row', gap: space.xs } });
+const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  words: { flexGrow: 1, flexShrink: 1 },
+  drawings: { flexDirection: 'row', gap: space.xs },
+});

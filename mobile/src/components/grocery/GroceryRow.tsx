@@ -87,7 +87,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomRightRadius: corner.control,
     backgroundColor: colors.inset,
   },
-  need: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  meal: { flex: 1 },
-  amount: { maxWidth: '40%' },
+  need: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  meal: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  amount: { maxWidth: '100%' },
 }));

@@ -20,7 +20,7 @@ export function ToastHost() {
     <View {...liveRegion} style={[styles.area, { height: floor ?? '100%' }]}>
       {toast && (
         <Rise distance={space.lg} style={styles.toast}>
-          <Text tone="onFill" numberOfLines={3} maxFontSizeMultiplier={1.4} style={styles.text}>
+          <Text tone="onFill" numberOfLines={action && 3} maxFontSizeMultiplier={1.4} style={styles.text}>
             {toast.text}
           </Text>
           {action && <Button label={action.label} onPress={act} variant="bare" tone="onInkAction" compact />}

@@ -7,13 +7,20 @@ interface Props {
   hint?: string;
   tone?: ColorRole;
   struck?: boolean;
+  /** How far the label may grow, where controls leave it little width. */
+  mostScale?: number;
 }
 
 /** The title over a hint that fills the middle of a row. */
-export function RowText({ label, hint, tone, struck }: Props) {
+export function RowText({ label, hint, tone, struck, mostScale = 2 }: Props) {
   return (
     <View style={styles.words}>
-      <Text variant="strong" tone={struck ? 'muted' : tone} style={struck && styles.struck}>
+      <Text
+        variant="strong"
+        tone={struck ? 'muted' : tone}
+        maxFontSizeMultiplier={mostScale}
+        style={struck && styles.struck}
+      >
         {label}
       </Text>
       {!!hint && (

@@ -1,3 +1,4 @@
+import { afterPaint } from '@/device/afterPaint';
 import { connectToServer } from './network';
 
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
@@ -5,3 +6,6 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 connectToServer();
+
+// The preset's animation frame throws once the file's environment is gone.
+afterAll(() => new Promise(afterPaint));

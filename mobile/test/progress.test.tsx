@@ -134,11 +134,11 @@ test('tracking settings reach the server and decide which charts show', async ()
 });
 
 test.each([
-  ['Adherencia', 'heading', 'Hoy'],
-  ['Agua', 'button', 'Otra cantidad'],
-  ['Ánimo', 'button', 'Guardar'],
-])('adding to %s leads to where it is recorded', async (metric, role, name) => {
+  ['Registrar comidas', 'heading', 'Hoy'],
+  ['Añadir registro: Agua', 'button', 'Otra cantidad'],
+  ['Añadir registro: Ánimo', 'button', 'Guardar'],
+])('%s leads to where that is recorded', async (button, role, name) => {
   await openAppAs(await (await newClinic()).enrol(), '/progreso');
-  await press(`Añadir registro: ${metric}`);
+  await press(button);
   expect(await screen.findByRole(role, { name })).toBeOnTheScreen();
 });

@@ -80,6 +80,7 @@ const config: ExpoConfig = {
   web: { output: 'single', lang: 'es', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    './plugins/withoutCloudBackup.js',
     'expo-image',
     'expo-localization',
     'expo-video',

@@ -32,7 +32,7 @@ export function CheckRow({ label, hint, spokenLabel, checked, onChange, strike, 
         style={[row, styles.box]}
       >
         <Icon name={checked ? 'checkbox' : 'square-outline'} size={26} tone={checked ? 'olive' : 'fieldOutline'} />
-        <RowText label={label} hint={hint} struck={strike && checked} mostScale={accessory ? 1.5 : undefined} />
+        <RowText label={label} hint={hint} struck={strike && checked} mostScale={accessory ? 1.4 : undefined} />
       </Tappable>
       {accessory}
     </View>

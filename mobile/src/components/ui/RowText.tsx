@@ -7,7 +7,7 @@ interface Props {
   hint?: string;
   tone?: ColorRole;
   struck?: boolean;
-  /** How far the label may grow, where controls leave it little width. */
+  /** How far the text may grow, where controls leave it little width. */
   mostScale?: number;
 }
 
@@ -24,7 +24,7 @@ export function RowText({ label, hint, tone, struck, mostScale = 2 }: Props) {
         {label}
       </Text>
       {!!hint && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={mostScale}>
           {hint}
         </Text>
       )}

@@ -17,6 +17,8 @@ for (const [state, home] of HOMES) {
     const mend = await breakStorage(page);
     await page.goto('/privacidad');
     await expect(page.getByRole('heading', { name: 'Algo falló en esta pantalla' })).toBeVisible();
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(1, 22, 39)');
     await expectAccessible(page);
 
     await mend();

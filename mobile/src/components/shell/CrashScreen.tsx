@@ -7,10 +7,18 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useHome } from '@/hooks/useSession';
 import { i18n } from '@/i18n';
-import { space, themedStyles } from '@/theme';
+import { Look, space, themedStyles, useSystemLook } from '@/theme';
 
 /** Stands in for a layout that threw, so it relies on none of that layout's providers. */
-export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+export function CrashScreen(props: ErrorBoundaryProps) {
+  return (
+    <Look value={useSystemLook()}>
+      <WayBack {...props} />
+    </Look>
+  );
+}
+
+function WayBack({ error, retry }: ErrorBoundaryProps) {
   const styles = useStyles();
   const home = useHome();
   useEffect(() => hideSplash(), []);

@@ -16,7 +16,9 @@ function checkInLines(checkIn: NonNullable<RecordedDay['checkIn']>): string[] {
 }
 
 function mealRows({ slot, status, planned, chosen, log }: RecordedMeal): string[][] {
-  const instead = `${isEaten(status) ? 'ate' : 'chose'} instead: ${serving(chosen)}`;
+  // A revision can change the portion of a dish that was already logged.
+  const how = chosen.title === planned.title ? 'it as' : 'instead';
+  const instead = `${isEaten(status) ? 'ate' : 'chose'} ${how}: ${serving(chosen)}`;
   const details = [...(serving(chosen) === serving(planned) ? [] : [instead]), ...quoted(log?.note ?? null)];
   return [[planned.time, slot, status, serving(planned)], ...details.map((line) => ['', '', '', line])];
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DayRange } from '@miplan/domain/days';
 import { stockOf, type GroceryLine } from '@miplan/domain/groceries';
@@ -9,10 +8,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { tickLine } from '@/hooks/useGroceries';
 import { useRow } from '@/hooks/useRecords';
+import { i18n } from '@/i18n';
 import { relativeDay, sentenceCase, slotName, weekdayAndNumber } from '@/i18n/format';
 import { lineAmountText } from '@/i18n/groceryText';
 import { quantityText } from '@/i18n/quantity';
 import { corner, space, themedStyles } from '@/theme';
+
+const t = i18n.getFixedT(null, 'grocery');
 
 interface Props {
   line: GroceryLine;
@@ -20,7 +22,6 @@ interface Props {
 }
 
 function MealsInNeed({ line, range }: Props) {
-  const { t } = useTranslation('grocery');
   const styles = useStyles();
   return (
     <View role="list" style={styles.needs}>
@@ -48,7 +49,6 @@ function MealsInNeed({ line, range }: Props) {
 
 /** Reads its own tick, so that ticking redraws one row. */
 export function GroceryRow({ line, range }: Props) {
-  const { t } = useTranslation('grocery');
   const [expanded, setExpanded] = useState(false);
   const check = useRow('groceryChecks', WHOLE, line.key);
   const stock = stockOf(line, check, range.from);

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import type { Day } from '@miplan/domain/days';
 import { listOptions, originalOption, type DayMeal } from '@miplan/domain/meals';
 import type { MealOption } from '@miplan/domain/records';
@@ -18,8 +19,9 @@ export function useOriginalOption({ prescribed }: DayMeal): MealOption {
   return originalOption(prescribed, titlesIn({ recipes }));
 }
 
+/** It reads the whole history, so it follows a change only once that change is on screen. */
 export function useLastEaten({ id }: DayMeal): ReadonlyMap<string, Day> {
-  return lastEatenByTitle(useTable('mealStates'), id);
+  return lastEatenByTitle(useDeferredValue(useTable('mealStates')), id);
 }
 
 /** Choosing the original, which the meal has already returned to, clears the notice on every phone. */

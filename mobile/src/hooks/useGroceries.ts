@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import * as z from 'zod/mini';
 import type { DayRange } from '@miplan/domain/days';
 import {
@@ -24,10 +25,11 @@ const t = i18n.getFixedT(null, 'grocery');
 
 export const shoppingSpan = localValue<ShoppingSpan>('shopping-span', z.literal(SHOPPING_SPANS), 7);
 
+/** A log or a swap is made on another screen, which must not wait for this list. */
 export function useGroceries({ from, to }: DayRange): AisleLines[] {
   const meals = useTable('meals');
   const recipes = useTable('recipes');
-  const mealStates = useTable('mealStates');
+  const mealStates = useDeferredValue(useTable('mealStates'));
   return groceriesByAisle({ meals, mealStates, recipes }, { from, to });
 }
 
@@ -43,7 +45,7 @@ export function useNamesAtHome(): ReadonlySet<string> {
   return namesAtHome(checks?.values() ?? [], today);
 }
 
-export function tickLine({ key, qty }: GroceryLine, { from, to }: DayRange, haveAtHome: boolean) {
+export function tickLine({ key, qty }: Pick<GroceryLine, 'key' | 'qty'>, { from, to }: DayRange, haveAtHome: boolean) {
   const body = { itemKey: key, rangeStart: from, rangeEnd: to, qty, haveAtHome };
   return savedOrTold(submit({ kind: 'groceryCheck', body }));
 }

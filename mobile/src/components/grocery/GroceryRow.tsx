@@ -47,30 +47,54 @@ function MealsInNeed({ line, range }: Props) {
   );
 }
 
+interface FaceProps {
+  name: string;
+  amount: string;
+  ticked: boolean;
+  onTick: (ticked: boolean) => void;
+  expanded: boolean;
+  onExpand: (expanded: boolean) => void;
+}
+
+/** Takes plain values: a log or a swap makes every line anew, and only the rows that differ are redrawn. */
+function RowFace({ name, amount, ticked, onTick, expanded, onExpand }: FaceProps) {
+  return (
+    <CheckRow
+      label={name}
+      hint={amount}
+      checked={ticked}
+      onChange={onTick}
+      strike
+      accessory={
+        <IconButton
+          icon={expanded ? 'chevron-up' : 'chevron-down'}
+          label={t('needs', { item: name })}
+          aria-expanded={expanded}
+          variant="bare"
+          tone="muted"
+          onPress={() => onExpand(!expanded)}
+        />
+      }
+    />
+  );
+}
+
 /** Reads its own tick, so that ticking redraws one row. */
 export function GroceryRow({ line, range }: Props) {
+  const { key, qty } = line;
   const [expanded, setExpanded] = useState(false);
-  const check = useRow('groceryChecks', WHOLE, line.key);
+  const check = useRow('groceryChecks', WHOLE, key);
+  const tick = (ticked: boolean) => void tickLine({ key, qty }, range, ticked);
   const stock = stockOf(line, check, range.from);
-  const name = sentenceCase(line.name);
   return (
     <>
-      <CheckRow
-        label={name}
-        hint={lineAmountText(line, stock)}
-        checked={stock.ticked}
-        onChange={(ticked) => void tickLine(line, range, ticked)}
-        strike
-        accessory={
-          <IconButton
-            icon={expanded ? 'chevron-up' : 'chevron-down'}
-            label={t('needs', { item: name })}
-            aria-expanded={expanded}
-            variant="bare"
-            tone="muted"
-            onPress={() => setExpanded(!expanded)}
-          />
-        }
+      <RowFace
+        name={sentenceCase(line.name)}
+        amount={lineAmountText(line, stock)}
+        ticked={stock.ticked}
+        onTick={tick}
+        expanded={expanded}
+        onExpand={setExpanded}
       />
       {expanded && <MealsInNeed line={line} range={range} />}
     </>

@@ -13,7 +13,11 @@ function manipulate(uri) {
     },
     async renderAsync() {
       const { data, info } = await image.jpeg().toBuffer({ resolveWithObject: true });
-      const saved = { uri: `file:///cache/ImageManipulator/${randomUUID()}.jpg`, width: info.width, height: info.height };
+      const saved = {
+        uri: `file:///cache/ImageManipulator/${randomUUID()}.jpg`,
+        width: info.width,
+        height: info.height,
+      };
       return {
         ...saved,
         async saveAsync() {

@@ -1,7 +1,8 @@
 import { hardware } from '../test/support/hardware';
 
 // Like the real picker, it may give 0 for a size that the system does not tell it.
-const result = (uri) => (uri ? { canceled: false, assets: [{ uri, width: 0, height: 0 }] } : { canceled: true, assets: null });
+const result = (uri) =>
+  uri ? { canceled: false, assets: [{ uri, width: 0, height: 0 }] } : { canceled: true, assets: null };
 
 export const requestCameraPermissionsAsync = async () => ({ granted: hardware.camera.granted });
 

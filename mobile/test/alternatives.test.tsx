@@ -185,7 +185,7 @@ test('a long list is searched by dish or ingredient, ignoring accents', async ()
   expect(cards()).toEqual([expect.stringMatching(/^Ensalada de garbanzos.*Lleva: Pepino$/)]);
   await search('pizza');
   await press('Ver todas');
-  expect(cards()).toHaveLength(7);
+  await waitFor(() => expect(cards()).toHaveLength(7));
 });
 
 describe.each([

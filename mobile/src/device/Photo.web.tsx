@@ -3,6 +3,8 @@ import type { PhotoProps } from './Photo';
 export function Photo({ uri, label, fit, onError }: PhotoProps) {
   return (
     <img
+      // A browser would show the previous picture until this one has loaded.
+      key={uri}
       src={uri}
       alt={label ?? ''}
       decoding="async"

@@ -38,8 +38,10 @@ export const useCalmMotion = (): boolean => use(Look).calm;
 export const useLargeText = (): boolean => useWindowDimensions().fontScale > 1.2;
 
 /** Makes a function that gives one style for the same values each time. An inline style is worked out for each element. */
-export function styleFor<Values extends (string | number)[]>(build: (...values: Values) => TextStyle) {
-  const made = new Map<string, TextStyle>();
+export function styleFor<Values extends (string | number)[], Style extends TextStyle>(
+  build: (...values: Values) => Style,
+) {
+  const made = new Map<string, Style>();
   return (...values: Values) => {
     const key = values.join();
     const style = made.get(key) ?? StyleSheet.create({ style: build(...values) }).style;

@@ -11,7 +11,7 @@ import { goBack } from '@/components/ui/goBack';
 import { InputField } from '@/components/ui/InputField';
 import { StackPage } from '@/components/ui/StackPage';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
-import { useDrawnCount } from '@/hooks/useDrawnCount';
+import { useDrawnRows } from '@/hooks/useDrawnRows';
 import { useNamesAtHome } from '@/hooks/useGroceries';
 import { useLastEaten, useMealOptions } from '@/hooks/useMealOptions';
 import { useTable } from '@/hooks/useRecords';
@@ -36,12 +36,12 @@ export function OptionsPage({ meal }: { meal: DayMeal }) {
   const atHome = useNamesAtHome();
   const lastEaten = useLastEaten(meal);
   const flow = useSwapFlow(meal, goBack);
-  const drawnCount = useDrawnCount(options.length, CARDS_ON_A_SCREEN);
   const [typed, setTyped] = useState('');
 
   const canSearch = options.length > OPTIONS_WITHOUT_SEARCH;
   const query = canSearch ? typed.trim() : '';
   const matches = options.filter((option) => searchDish(recipeIn({ recipes }, option.recipeId), query));
+  const drawn = useDrawnRows(matches, CARDS_ON_A_SCREEN);
   if (flow.offer) return <RepeatPage offer={flow.offer} onDecline={goBack} />;
 
   return (
@@ -69,7 +69,7 @@ export function OptionsPage({ meal }: { meal: DayMeal }) {
       )}
       {matches.length > 0 ? (
         <View role="list" style={styles.list}>
-          {matches.slice(0, drawnCount).map((option) => (
+          {drawn.map((option) => (
             <OptionCard
               key={optionSlug(option)}
               prescribed={meal.prescribed}

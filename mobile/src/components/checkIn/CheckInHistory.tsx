@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { checkInWeeks } from '@miplan/domain/checkIns';
-import { daysFrom, mondayOf } from '@miplan/domain/days';
+import { checkInWeeks, type CheckInWeek } from '@miplan/domain/checkIns';
+import { daysFrom, mondayOf, type Day } from '@miplan/domain/days';
 import { WHOLE } from '@miplan/domain/tables';
 import { AwaitedRecords } from '@/components/shell/AwaitedRecords';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,10 +12,17 @@ import { StackPage } from '@/components/ui/StackPage';
 import { Text } from '@/components/ui/Text';
 import { refreshRecords } from '@/hooks/actions';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { useDrawnRows } from '@/hooks/useDrawnRows';
 import { useTable } from '@/hooks/useRecords';
 import { WeekCard } from './WeekCard';
 
 const WEEKS_IN = { fourWeeks: 4, threeMonths: 13 };
+const WEEKS_AT_A_TIME = 2;
+
+function Weeks({ weeks, today, asList }: { weeks: CheckInWeek[]; today: Day; asList: boolean }) {
+  const drawn = useDrawnRows(weeks, WEEKS_AT_A_TIME);
+  return drawn.map((week) => <WeekCard key={week.monday} week={week} today={today} asList={asList} />);
+}
 
 export function CheckInHistory() {
   const { t } = useTranslation('checkIn');
@@ -68,9 +75,7 @@ export function CheckInHistory() {
                 {t('history.key')}
               </Text>
             )}
-            {weeks.map((week) => (
-              <WeekCard key={week.monday} week={week} today={today} asList={asList} />
-            ))}
+            <Weeks key={String(asList)} weeks={weeks} today={today} asList={asList} />
           </>
         )}
       </AwaitedRecords>

@@ -11,8 +11,11 @@ export const SCALE_COLORS = {
 
 export const scaleName = (scale: CheckInScale): string => i18n.t(`checkIn:${scale}.name`);
 
+// Reading a list translates each of its words, and the history asks for hundreds.
+const wordLists: Partial<Record<CheckInScale, readonly string[]>> = {};
+
 export const stopWords = (scale: CheckInScale): readonly string[] =>
-  i18n.t(`checkIn:${scale}.words`, { returnObjects: true });
+  (wordLists[scale] ??= i18n.t(`checkIn:${scale}.words`, { returnObjects: true }));
 
 export const stopWord = (scale: CheckInScale, value: number): string => stopWords(scale)[value - 1] ?? '';
 

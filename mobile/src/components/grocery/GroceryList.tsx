@@ -12,7 +12,7 @@ import { Segments } from '@/components/ui/Segments';
 import { TabPage } from '@/components/ui/TabPage';
 import { Text } from '@/components/ui/Text';
 import { refreshRecords } from '@/hooks/actions';
-import { useDrawnCount } from '@/hooks/useDrawnCount';
+import { useDrawnRows } from '@/hooks/useDrawnRows';
 import { shareGroceries, shoppingSpan, useGroceries, useStock } from '@/hooks/useGroceries';
 import { fullDay } from '@/i18n/format';
 import { shoppingDaysText } from '@/i18n/groceryText';
@@ -61,9 +61,8 @@ function HomeTally({ aisles }: Pick<ListProps, 'aisles'>) {
 
 function Aisles({ range, aisles }: ListProps) {
   const { t } = useTranslation('grocery');
-  const total = aisles.reduce((sum, { lines }) => sum + lines.length, 0);
-  const drawnCount = useDrawnCount(total, ROWS_ON_A_SCREEN);
-  const rows = aisles.flatMap(({ lines }) => lines).slice(0, drawnCount);
+  const lines = aisles.flatMap((group) => group.lines);
+  const rows = useDrawnRows(lines, ROWS_ON_A_SCREEN);
   return rows.map((line, index) => (
     <Fragment key={line.key}>
       {line.aisle !== rows[index - 1]?.aisle && <SectionTitle title={t(`aisles.${line.aisle}`)} />}

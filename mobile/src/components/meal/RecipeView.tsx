@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MealOption } from '@miplan/domain/records';
@@ -35,11 +36,13 @@ export function RecipeHeading({ option, heading = 2 }: { option: MealOption; hea
   );
 }
 
+/** It ends its page, so it is drawn after the rest. */
 export function RecipeBody({ recipeId }: { recipeId: string }) {
   const { t } = useTranslation('meal');
   const styles = useStyles();
   const surfaces = useSurfaces();
-  const { ingredients = [], steps = [] } = useRecipeById(recipeId) ?? {};
+  const recipe = useDeferredValue(useRecipeById(recipeId), null);
+  const { ingredients = [], steps = [] } = recipe ?? {};
   return (
     <>
       {ingredients.length > 0 && <SectionTitle title={t('ingredients')} />}

@@ -7,13 +7,33 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSurfaces } from '@/components/ui/surfaces';
 import { Text } from '@/components/ui/Text';
+import { useDrawnRows } from '@/hooks/useDrawnRows';
 import { fullDay, sentenceCase } from '@/i18n/format';
 import { metricName, metricValueText } from './metricWords';
 
-/** Opens a chart's values as a list, newest first. */
-export function ValuesButton({ metric, series }: { metric: Metric; series: readonly DatedValue[] }) {
-  const { t } = useTranslation('progress');
+const ROWS_ON_A_SCREEN = 12;
+
+interface Props {
+  metric: Metric;
+  series: readonly DatedValue[];
+}
+
+function ValueRows({ metric, series }: Props) {
   const { row } = useSurfaces();
+  const newestFirst = useDrawnRows([...series].reverse(), ROWS_ON_A_SCREEN);
+  return newestFirst.map(({ date, value }) => (
+    <View key={date} accessible style={[row, styles.row]}>
+      <Text>{sentenceCase(fullDay(date))}</Text>
+      <Text variant="strong" tabular>
+        {metricValueText(metric, value)}
+      </Text>
+    </View>
+  ));
+}
+
+/** Opens a chart's values as a list. */
+export function ValuesButton({ metric, series }: Props) {
+  const { t } = useTranslation('progress');
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -26,14 +46,7 @@ export function ValuesButton({ metric, series }: { metric: Metric; series: reado
       />
       {isOpen && (
         <Sheet title={metricName(metric)} onClose={() => setIsOpen(false)}>
-          {[...series].reverse().map(({ date, value }) => (
-            <View key={date} accessible style={[row, styles.row]}>
-              <Text>{sentenceCase(fullDay(date))}</Text>
-              <Text variant="strong" tabular>
-                {metricValueText(metric, value)}
-              </Text>
-            </View>
-          ))}
+          <ValueRows metric={metric} series={series} />
         </Sheet>
       )}
     </>

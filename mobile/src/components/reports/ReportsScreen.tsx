@@ -8,6 +8,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackPage } from '@/components/ui/StackPage';
 import { refreshRecords, savedOrTold } from '@/hooks/actions';
+import { useDrawnRows } from '@/hooks/useDrawnRows';
 import { useHasSynced } from '@/hooks/useRecords';
 import { useReports } from '@/hooks/useReports';
 import { useProfessionalName } from '@/hooks/useSession';
@@ -16,9 +17,12 @@ import { showToast } from '@/stores/toast';
 import { ReportRow } from './ReportRow';
 import { reportName } from './reportWords';
 
+const ROWS_ON_A_SCREEN = 7;
+
 export function ReportsScreen() {
   const { t } = useTranslation(['reports', 'common']);
   const reports = useReports();
+  const drawn = useDrawnRows(reports, ROWS_ON_A_SCREEN);
   const hasSynced = useHasSynced();
   const name = useProfessionalName();
   const [doomed, setDoomed] = useState<Report | null>(null);
@@ -38,7 +42,7 @@ export function ReportsScreen() {
         <Button label={t('upload')} icon="cloud-upload-outline" onPress={() => router.navigate('/informes/subir')} />
       }
     >
-      {reports.map((report) => (
+      {drawn.map((report) => (
         <ReportRow key={report.id} report={report} onRemove={() => setDoomed(report)} />
       ))}
       {reports.length === 0 &&

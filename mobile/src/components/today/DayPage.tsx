@@ -28,8 +28,9 @@ function DayContent({ day, isToday, onSelect }: { day: Day; isToday: boolean; on
       <PlanNews />
       {isToday && <CheckInPrompt />}
       {isToday && <UnloggedYesterday today={day} onSelect={onSelect} />}
-      {meals.map(({ id }) => (
-        <DishCard key={id} day={day} id={id} />
+      {/* Keyed by place, so that another day reuses the cards. */}
+      {meals.map(({ id }, place) => (
+        <DishCard key={place} day={day} id={id} />
       ))}
       {meals.length === 0 && <NoMeals day={day} onSelect={onSelect} />}
     </>

@@ -71,9 +71,9 @@ export function WeekStrip({ day, range, onSelect }: { day: Day; range: DayRange;
       <Animated.View
         style={[styles.block, { width: cellWidth - 2 * CELL_INSET, transform: [{ translateX: slide }] }]}
       />
-      {listDays({ from: monday, to: shiftDay(monday, 6) }).map((each) => (
+      {listDays({ from: monday, to: shiftDay(monday, 6) }).map((each, weekday) => (
         <DayCell
-          key={each}
+          key={weekday}
           day={each}
           selected={each === day}
           disabled={each < range.from || each > range.to}

@@ -14,11 +14,7 @@ interface Props {
 export function Icon({ name, size = 20, tone = 'spruce' }: Props) {
   const { colors } = useTheme();
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={lookOf(size, colors[tone])}
-    >
+    <Text aria-hidden allowFontScaling={false} style={lookOf(size, colors[tone])}>
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );

@@ -1,12 +1,12 @@
 import { startTransition, useEffect, useState } from 'react';
 import { afterPaint } from '@/device/afterPaint';
 
-/** How many of a list's `total` rows to draw: a screenful at first, and another after each paint, so that taps get through. */
-export function useDrawnCount(total: number, screenful: number): number {
+/** The rows of a list to draw: a screenful at first, and another after each paint, so that taps get through. */
+export function useDrawnRows<Row>(rows: readonly Row[], screenful: number): Row[] {
   const [count, setCount] = useState(screenful);
-  const isComplete = count >= total;
+  const isComplete = count >= rows.length;
   useEffect(() => {
     if (!isComplete) afterPaint(() => startTransition(() => setCount(count + screenful)));
   }, [count, isComplete, screenful]);
-  return count;
+  return rows.slice(0, count);
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { shiftDay } from './days';
 import { listOptions } from './meals';
-import { lastEatenByTitle, repeatsOf } from './swapping';
+import { lastEatenByRecipe, repeatsOf } from './swapping';
 import { mealsOn, NO_TABLES, titlesIn, withChanges } from './tables';
 
 const day = (offset) => shiftDay('2027-01-13', offset);
@@ -12,7 +12,11 @@ function meal(id, offset, { approved = ['pollo', 'sopa'], portionText = '1 plato
 }
 
 const chose = (mealId, offset, dish) => ({ mealId, date: day(offset), choice: { alternativeId: `${mealId}-${dish}` } });
-const logged = (mealId, offset, status, title) => ({ mealId, date: day(offset), log: { status, title } });
+const logged = (mealId, offset, status, title, recipeId) => ({
+  mealId,
+  date: day(offset),
+  log: { status, title, recipeId },
+});
 
 function repeats(changes, optionIndex) {
   const tables = withChanges(NO_TABLES, changes);
@@ -58,5 +62,12 @@ test('a dish was last eaten at the latest other meal that was not skipped', () =
       logged('this', 0, 'done', 'Pollo'),
     ],
   });
-  expect(lastEatenByTitle(mealStates, 'this')).toEqual(new Map([['Pollo', day(-2)]]));
+  const options = [{ title: 'Pollo', recipeId: 'edited-since' }];
+  expect(lastEatenByRecipe(mealStates, options, 'this')).toEqual(new Map([['edited-since', day(-2)]]));
+});
+
+test('of two options with one title, only the recipe that was eaten says so', () => {
+  const { mealStates } = withChanges(NO_TABLES, { mealStates: [logged('a', -1, 'done', 'Tortilla', 'with-onion')] });
+  const options = ['with-onion', 'without'].map((recipeId) => ({ title: 'Tortilla', recipeId }));
+  expect(lastEatenByRecipe(mealStates, options, 'this')).toEqual(new Map([['with-onion', day(-1)]]));
 });

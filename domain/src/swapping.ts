@@ -61,13 +61,24 @@ export function repeatsOf(tables: Pick<Tables, 'meals' | 'mealStates' | 'recipes
     });
 }
 
-/** The last day on which each dish was eaten at another meal. Titles name a dish across edits of its recipe. */
-export function lastEatenByTitle(mealStates: Tables['mealStates'], exceptMealId: string): Map<string, Day> {
+/**
+ * The last day on which each recipe was eaten at another meal. A title names a dish across edits of its recipe, unless
+ * two of the options' recipes share it.
+ */
+export function lastEatenByRecipe(
+  mealStates: Tables['mealStates'],
+  options: readonly MealOption[],
+  exceptMealId: string,
+): Map<string, Day> {
+  const hasOwnTitle = ({ title, recipeId }: MealOption) =>
+    options.every((other) => other.title !== title || other.recipeId === recipeId);
+  const recipeTitled = new Map(options.filter(hasOwnTitle).map(({ title, recipeId }) => [title, recipeId]));
   const last = new Map<string, Day>();
   for (const states of mealStates.values()) {
     for (const { mealId, date, log } of states.values()) {
       if (!log || !isEaten(log.status) || mealId === exceptMealId) continue;
-      if (date > (last.get(log.title) ?? '')) last.set(log.title, date);
+      const recipeId = recipeTitled.get(log.title) ?? log.recipeId;
+      if (date > (last.get(recipeId) ?? '')) last.set(recipeId, date);
     }
   }
   return last;

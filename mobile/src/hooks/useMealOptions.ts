@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 import type { Day } from '@miplan/domain/days';
 import { listOptions, originalOption, type DayMeal } from '@miplan/domain/meals';
 import type { MealOption } from '@miplan/domain/records';
-import { lastEatenByTitle } from '@miplan/domain/swapping';
+import { lastEatenByRecipe } from '@miplan/domain/swapping';
 import { titlesIn } from '@miplan/domain/tables';
 import { choiceIntent } from '@/services/mealLogging';
 import { submit } from '@/services/submit';
@@ -20,8 +20,8 @@ export function useOriginalOption({ prescribed }: DayMeal): MealOption {
 }
 
 /** It reads the whole history, so it follows a change only once that change is on screen. */
-export function useLastEaten({ id }: DayMeal): ReadonlyMap<string, Day> {
-  return lastEatenByTitle(useDeferredValue(useTable('mealStates')), id);
+export function useLastEaten(meal: DayMeal): ReadonlyMap<string, Day> {
+  return lastEatenByRecipe(useDeferredValue(useTable('mealStates')), useMealOptions(meal), meal.id);
 }
 
 /** Choosing the original, which the meal has already returned to, clears the notice on every phone. */

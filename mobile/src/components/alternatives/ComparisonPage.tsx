@@ -24,7 +24,7 @@ function Figures({ meal, option }: Swap) {
   const { t } = useTranslation('alternatives');
   const today = useCurrentDay();
   const dayMeals = useDayMeals(meal.date);
-  const lastEaten = useLastEaten(meal).get(option.title);
+  const lastEaten = useLastEaten(meal).get(option.recipeId);
   const chosen = isChosen(meal, option);
 
   const facts: Fact[] = [{ icon: 'restaurant-outline', text: option.portionText }];

@@ -76,7 +76,7 @@ export function OptionsPage({ meal }: { meal: DayMeal }) {
               option={option}
               actions={flow.actions}
               atHome={atHome}
-              lastEaten={lastEaten.get(option.title)}
+              lastEaten={lastEaten.get(option.recipeId)}
               query={query}
               {...standingOf({ meal, option })}
             />

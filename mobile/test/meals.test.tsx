@@ -48,10 +48,12 @@ test('Hoy shows four meals in time order, with the total and the next one', asyn
 test('acceptance 4: marking lunch done raises adherence from 25 % to 50 %', async () => {
   const { recordOn } = await start();
   await press('Marcar como hecha: Desayuno');
+  await screen.findByText('Registraste tu desayuno');
   await adherence(25);
   await press(LUNCH);
   expect(await screen.findByText('Sirve al momento.')).toBeOnTheScreen();
   await press('Marcar como hecha');
+  await screen.findByText('Registraste tu comida');
   await screen.findByText('Hecha');
   await press('Volver');
   await card(/^Comida .* Hecha$/);
@@ -187,6 +189,6 @@ describe('a photo log', () => {
     await openApp();
     await screen.findByRole('heading', { name: 'Foto del plato' });
     await press('Guardar');
-    expect(await screen.findByText('Comida: con foto')).toBeOnTheScreen();
+    expect(await screen.findByText('Registraste tu comida con foto')).toBeOnTheScreen();
   });
 });

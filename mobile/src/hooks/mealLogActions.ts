@@ -11,7 +11,7 @@ async function withUndo(meal: DayMeal, said: MealStatus | 'note' | 'photoRemoved
   if (!(await savedOrTold(saving))) return false;
   haptics.success();
   showToast({
-    text: i18n.t(`logged.${said}`, { ns: 'meal', slot: slotName(meal.prescribed.slot) }),
+    text: i18n.t(`logged.${said}`, { ns: 'meal', slot: slotName(meal.prescribed.slot).toLowerCase() }),
     action: { label: i18n.t('undo'), onPress: () => void savedOrTold(submit(restoreLogIntent(meal))) },
   });
   return true;

@@ -1,4 +1,6 @@
 import { readFileSync } from 'node:fs';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { PixelRatio } from 'react-native';
 import { act, airplaneMode, newClinic, openApp, openAppAs, press, resumeApp, screen } from './support/app';
 
 const EMPTY = 'Tu profesional no ha añadido una rutina.';
@@ -48,6 +50,12 @@ test("a tap plays the exercise's video, and one that fails can be tried again", 
   await screen.findByTestId('video');
   await press(/Cerrar vídeo: Puente/);
   expect(screen.queryByTestId('video')).toBeNull();
+});
+
+test('large text keeps the sign that an exercise has a video', async () => {
+  expect(PixelRatio.getFontScale()).toBe(2);
+  await withRoutine();
+  expect(screen.getAllByText(String.fromCodePoint(glyphs.play), { includeHiddenElements: true })).toHaveLength(1);
 });
 
 test('the routine can be read without signal, and goes when it is withdrawn', async () => {

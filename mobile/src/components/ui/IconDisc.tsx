@@ -3,10 +3,16 @@ import { corner, useLargeText, useTheme } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { TINTS, type Tint } from './tints';
 
-/** Decoration, which gives way to large text. */
-export function IconDisc({ icon, tint = 'sage' }: { icon: Glyph; tint?: Tint }) {
+interface Props {
+  icon: Glyph;
+  tint?: Tint;
+  /** It says something that the text does not. Any other disc is decoration, and gives way to large text. */
+  essential?: boolean;
+}
+
+export function IconDisc({ icon, tint = 'sage', essential }: Props) {
   const { colors } = useTheme();
-  if (useLargeText()) return null;
+  if (useLargeText() && !essential) return null;
   return (
     <View style={[styles.disc, { backgroundColor: colors[TINTS[tint].fill] }]}>
       <Icon name={icon} tone={TINTS[tint].ink} />

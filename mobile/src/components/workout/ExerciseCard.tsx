@@ -47,7 +47,7 @@ export function ExerciseCard({ exercise: { name, sets, reps, restSec, videoUrl }
           style={styles.row}
         >
           {words}
-          <IconDisc icon={isPlaying ? 'chevron-up' : 'play'} tint={isPlaying ? 'sage' : 'olive'} />
+          <IconDisc icon={isPlaying ? 'chevron-up' : 'play'} tint={isPlaying ? 'sage' : 'olive'} essential />
         </Tappable>
       ) : (
         words

@@ -9,7 +9,7 @@ import { samplePlan } from '../../testing/plans';
 import type { TestServer } from '../../testing/server';
 import { stepsOn, type Stop } from './steps';
 
-const NUTRITIONIST = 'María de los Ángeles Fernández-Villaverde';
+const NUTRITIONIST = 'Dietista-Nutricionista de Demostración Larga';
 const TITLE_END = ' al estilo de la abuela, con champiñones salteados y vinagreta mediterránea';
 const PORTION = '1 plato hondo (unos 350 g) y 40 g de pan integral';
 const NOTE = 'Comí fuera de casa y me sirvieron bastante más de lo que dice el plan, así que dejé la mitad.';

@@ -60,9 +60,7 @@ export const OptionCard = memo(function OptionCard(props: Props) {
         <View style={styles.dish}>
           {!isTextLarge && <DishPicture recipeId={option.recipeId} size={80} />}
           <View style={styles.words}>
-            <Text variant="strong" numberOfLines={4}>
-              {option.title}
-            </Text>
+            <Text variant="strong">{option.title}</Text>
             <Text variant="caption" tone="muted">
               {option.portionText}
             </Text>

@@ -53,6 +53,20 @@ test('a comparison leads to a repeated swap, which one undo reverts', async ({ p
   await expect.poll(lunches).toEqual(Array(3).fill('Lentejas estofadas'));
 });
 
+test('the last of 20 alternatives can be chosen, and is then marked', async ({ page, clinic }) => {
+  await signIn(page, await clinic.enrol({ plan: samplePlan({ from: phoneToday(), days: 1, alternatives: 20 }) }));
+  const chip = page.getByRole('button', { name: '20 alternativas: Comida' });
+  await chip.click();
+  await page.getByRole('button', { name: 'Elegir: Opción 20' }).click();
+  await expect(page.getByText('En lugar de Lentejas estofadas')).toBeVisible();
+
+  await chip.click();
+  const mark = page.getByRole('listitem').filter({ hasText: 'Opción 20' }).getByText('Elegida');
+  await mark.scrollIntoViewIfNeeded();
+  await expect(mark).toBeInViewport();
+  await expectAccessible(page);
+});
+
 test('"Ninguna me sirve" opens the chat', async ({ page, clinic }) => {
   await signIn(page, await clinic.enrol({ plan: samplePlan({ from: phoneToday(), days: 1 }) }));
   await page.getByRole('button', LUNCH_CHIP).click();

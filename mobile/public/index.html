@@ -86,6 +86,11 @@
           visibility: hidden;
         }
       }
+      /* A choice need not lay out the alternatives that are far off screen. */
+      #meal-options > :nth-child(n + 5) {
+        content-visibility: auto;
+        contain-intrinsic-height: auto 160px;
+      }
       @media (prefers-reduced-motion: no-preference) {
         :root {
           --rise: rise 220ms cubic-bezier(0.33, 1, 0.68, 1);

@@ -68,7 +68,7 @@ export function OptionsPage({ meal }: { meal: DayMeal }) {
         />
       )}
       {matches.length > 0 ? (
-        <View role="list" style={styles.list}>
+        <View id="meal-options" role="list" style={styles.list}>
           {drawn.map((option) => (
             <OptionCard
               key={optionSlug(option)}
